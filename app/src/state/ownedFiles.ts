@@ -22,13 +22,13 @@ export function createOwnedFiles<Content, Change>(
   }
 
   /** An edit belongs to the owner for whom it was asked, even if another signs in meanwhile. */
-  async function inCurrentFile(use: (file: StoredFile<Content, Change>) => Promise<boolean>) {
+  async function inCurrentFile(work: (file: StoredFile<Content, Change>) => Promise<boolean>) {
     isInUse = true;
     if (ownerFile.store.getState().status !== 'ready' && !(await ownerFile.load())) {
       store.setState({ status: 'failed' });
       return false;
     }
-    return use(fileOf(currentOwner()));
+    return work(fileOf(currentOwner()));
   }
 
   const load = () => inCurrentFile((file) => file.load());
