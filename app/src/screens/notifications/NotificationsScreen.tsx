@@ -1,0 +1,6 @@
+import { i18n } from '../../i18n/i18n';
+import { Screen } from '../../components/Screen';
+
+export const NotificationsScreen = () => (
+  <Screen title={i18n.t('menu.notifications')}>{null}</Screen>
+);
