@@ -21,6 +21,7 @@ export type Collection =
 export type OwnedName =
   | 'entitlement' // the last one that the server gave
   | 'notification-log' // the latest notifications, and which were shown and read
+  | 'chosen-portfolio' // the one that the Portfolios tab shows
   | 'sync-cursor' // how far this phone has read the account's changes
   | `draft/${string}` // what was typed in a form and not yet saved, by form
   | `offline-article/${string}`; // an article's text, by article id

@@ -1,0 +1,9 @@
+import type { Trend } from '@crypto-news/core/money/format';
+import type { Tone } from './colors';
+
+export const TREND_TONES: Record<Trend, Tone> = {
+  gain: 'gain',
+  loss: 'loss',
+  flat: 'muted',
+  unknown: 'muted',
+};
