@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/metrics';
-import { Empty } from './Empty';
 import { KEYBOARD_DISMISS_MODE } from './keyboard';
+import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -36,10 +34,8 @@ export function SearchSheet<Item>({ isOpen, title, onClose, onClosed, ...results
 }
 
 function Results<Item>({ searchLabel, search, keyOf, renderRow, whenEmpty }: ResultsProps<Item>) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const noMatches = <Empty icon={SearchX} title={t('noMatches')} message={t('noMatchesHint')} />;
   return (
     <>
       <SearchField label={searchLabel} value={query} onChangeText={setQuery} style={styles.field} />
@@ -47,7 +43,7 @@ function Results<Item>({ searchLabel, search, keyOf, renderRow, whenEmpty }: Res
         data={search(query)}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderRow(item)}
-        ListEmptyComponent={query === '' ? whenEmpty : noMatches}
+        ListEmptyComponent={query === '' ? whenEmpty : <NoMatches />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}

@@ -12,7 +12,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
 }));
 
 // Both throw on import under the Android preset.
@@ -70,3 +70,11 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
     },
   };
 });
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: jest.fn(async () => 2),
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
