@@ -1,14 +1,14 @@
 import { fiatBehind, totalsAt, type Ledger } from './ledger';
 import { firstCloseTime, PERIODS, periodStart } from './periods';
-import { firstRateDate } from './rates';
+import { firstRateTime } from './rates';
 import type { LedgerTrade } from './schemas';
 
-/** For each currency, the first date of the rates that valuing these trades may read. */
+/** For each currency, the first day of the rates that valuing these trades may read. */
 export function ratesNeeded(
   trades: readonly LedgerTrade[],
   currency: string,
   now: number,
-): Record<string, string> {
+): Record<string, number> {
   const fiat = fiatBehind(currency);
   const firstTimes = new Map<string, number>();
   const need = (code: string, time: number) =>
@@ -22,7 +22,7 @@ export function ratesNeeded(
     if (priceCurrency !== fiat) need(priceCurrency, time);
   }
   firstTimes.delete('USD');
-  return Object.fromEntries([...firstTimes].map(([code, time]) => [code, firstRateDate(time)]));
+  return Object.fromEntries([...firstTimes].map(([code, time]) => [code, firstRateTime(time)]));
 }
 
 /** For each coin held at the start of some period, the time of the first close that may count. */

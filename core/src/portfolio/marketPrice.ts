@@ -14,10 +14,14 @@ interface Quotes {
   rates: RateSeries;
 }
 
+/** Whether the latest price serves for `time`, so that no close is needed. */
+export const isLatestAt = (time: number, latest: Quotes['latest']): boolean =>
+  latest !== undefined && Math.abs(time - latest.time) <= HOUR;
+
 /** What a coin cost around `time`, rounded to what someone would type. */
 export function marketPriceAt(time: number, currency: string, quotes: Quotes): Known {
   const { latest, closes, rates } = quotes;
-  const isLatest = latest && Math.abs(time - latest.time) <= HOUR;
+  const isLatest = latest && isLatestAt(time, latest);
   const usd = isLatest ? new Decimal(latest.price) : closeNear(closes, time, DAY);
   const fromUsd = converterTo(currency, rates).from('USD', time);
   if (!usd?.isGreaterThan(0) || !fromUsd) return null;

@@ -1,5 +1,5 @@
 import { Decimal, divide } from '../money/decimal';
-import { DAY, utcDate } from '../time';
+import { DAY } from '../time';
 import { indexAt } from './order';
 
 /** Oldest first. */
@@ -67,5 +67,5 @@ export function converterTo(target: string, rates: RateSeries): Converter {
   };
 }
 
-/** The first date whose rate may count for something that happened at `time`. */
-export const firstRateDate = (time: number): string => utcDate(time - MAX_RATE_AGE);
+/** The start of the first day whose rate may count for something that happened at `time`. */
+export const firstRateTime = (time: number): number => Math.floor(time / DAY) * DAY - MAX_RATE_AGE;

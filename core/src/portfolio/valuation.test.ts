@@ -103,9 +103,12 @@ test('only the history that a ledger can read is asked for', () => {
     buy('1', 1, { coinId: 'ethereum', priceCurrency: 'EUR' }),
     buy('1', 10, { coinId: 'solana', priceCurrency: 'EUR' }),
   ];
-  expect(ratesNeeded(trades, 'EUR', NOW)).toEqual({ EUR: '2024-06-04' });
-  expect(ratesNeeded(trades, 'BTC', NOW)).toEqual({ EUR: '2022-06-01' });
-  expect(ratesNeeded(trades, 'GBP', NOW)).toEqual({ EUR: '2022-06-01', GBP: '2022-06-01' });
+  expect(ratesNeeded(trades, 'EUR', NOW)).toEqual({ EUR: Date.parse('2024-06-04') });
+  expect(ratesNeeded(trades, 'BTC', NOW)).toEqual({ EUR: Date.parse('2022-06-01') });
+  expect(ratesNeeded(trades, 'GBP', NOW)).toEqual({
+    EUR: Date.parse('2022-06-01'),
+    GBP: Date.parse('2022-06-01'),
+  });
   expect(closesNeeded(replayLedger(trades, 'EUR', {}), NOW)).toEqual({
     bitcoin: Date.parse('2024-06-09'),
     ethereum: Date.parse('2025-06-02'),

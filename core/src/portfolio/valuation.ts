@@ -37,6 +37,8 @@ export interface AssetValuation extends Figures {
 export interface Valuation extends Figures {
   /** Whether a total leaves out an asset. */
   partial: boolean;
+  /** The display currency has no rate or price now. */
+  lacksCurrency: boolean;
   assets: AssetValuation[];
   periods: Record<Period, PeriodReturn>;
 }
@@ -123,6 +125,7 @@ export function valueLedger({ currency, converter, positions }: Ledger, market: 
   return {
     ...shown,
     partial: partial || !shown.value || !shown.profit,
+    lacksCurrency: !toDisplay(fromUsdNow),
     assets: assets.map((asset) => ({
       ...displayed(asset, toDisplay),
       price: toDisplay(asset.price),
