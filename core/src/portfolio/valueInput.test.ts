@@ -37,3 +37,11 @@ test.each(published)('$name', ({ currency, trades, currentPrice, tolerance, expe
     expect(gap.toNumber(), name).toBeLessThanOrEqual(Number(tolerance));
   }
 });
+
+test.each(['2025-06-01 12:00:00Z', '2025-06-01T14:00:00+0200', '2025-06-01T07:00:00.000-05:00'])(
+  '%s is noon in UTC',
+  (now) => {
+    const input = valueInputSchema.parse({ now, currency: 'USD', trades: [], prices: {} });
+    expect(Date.parse(input.now)).toBe(Date.UTC(2025, 5, 1, 12));
+  },
+);

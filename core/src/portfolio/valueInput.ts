@@ -8,10 +8,13 @@ import { replayLedger } from './ledger';
 import { tradeSchema } from './schemas';
 import { valueLedger } from './valuation';
 
-const instant = z.iso.datetime({
-  offset: true,
-  error: 'must be a time with its zone, such as "2025-06-01T12:00:00Z"',
-});
+const TIME_FAULT = 'must be a time with its zone, such as "2025-06-01T12:00:00Z"';
+
+/** Databases write a space for the T, and some tools leave the colon out of the offset. */
+const instant = z
+  .string(TIME_FAULT)
+  .transform((text) => text.replace(' ', 'T').replace(/(:\d\d[.\d]*[+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, error: TIME_FAULT }));
 
 const EXPONENT_FORM = /^\d+(\.\d+)?e[+-]?\d{1,2}$/i;
 const withoutExponent = (text: string) =>
