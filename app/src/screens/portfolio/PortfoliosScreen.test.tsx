@@ -44,7 +44,9 @@ async function show(trades) {
   useEntitlement.setState({ status: 'pro' });
   setPrice(35_000);
   render(
-    <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}>
+    <QueryClientProvider
+      client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}
+    >
       <ThemeProvider choice="light">
         <NavigationContainer>
           <Stack.Navigator>

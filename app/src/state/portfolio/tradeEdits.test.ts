@@ -5,6 +5,8 @@ import { createPortfolio, deletePortfolio } from './portfolioEdits';
 import { portfolioRecords, tradeRecords } from './records';
 import { deleteTrade, moveTrades, saveTrade } from './tradeEdits';
 
+jest.mock('../../platform/crashReporter');
+
 const disk = installDisk();
 let portfolioId;
 
