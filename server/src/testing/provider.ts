@@ -1,6 +1,7 @@
-import type { ExchangeQuote } from '@crypto-news/core/api/chart';
+import { chartRangeSchema, type ExchangeQuote } from '@crypto-news/core/api/chart';
 import type { Coin } from '@crypto-news/core/api/market';
 import { DAY, HOUR, isoTime, utcDate, type Clock } from '@crypto-news/core/time';
+import { multiples, RANGES } from '../market/ranges';
 import { startJsonServer } from '../market/testing/jsonServer';
 
 /** Id, ticker, name, price and supply. */
@@ -22,12 +23,6 @@ const COINS: [string, string, string, number, number][] = [
 ];
 const RATES = { EUR: 0.9, GBP: 0.8, JPY: 150, CHF: 0.85, RUB: 90, AED: 3.6725, SAR: 3.75, EGP: 50 };
 const HISTORY = 6 * 365 * DAY;
-const CHART_SPANS: Record<string, number> = { '1d': 1, '7d': 7, '1m': 30, '1y': 365 };
-
-function multiples(step: number, from: number, to: number) {
-  const first = Math.ceil(from / step);
-  return Array.from({ length: Math.floor(to / step) - first + 1 }, (_, n) => (first + n) * step);
-}
 
 /**
  * A provider in our own API's shapes, for MARKET_URL. Its figures stay put until a test sets them.
@@ -55,10 +50,10 @@ export async function startProvider({ clock = Date as Clock } = {}) {
     closes.set(id, () => (price * 4) / 5);
   }
 
-  function chart(price: number, days: number) {
-    const step = (days * DAY) / 48;
+  function chart(price: number, span: number) {
+    const step = span / 48;
     const at = (time: number) => price * (1 + 0.03 * Math.sin(time / step / 4));
-    const times = multiples(step, clock.now() - days * DAY, clock.now());
+    const times = multiples(step, clock.now() - span, clock.now());
     return {
       points: times.map((time) => [isoTime(time), at(time)]),
       candles: times.map((time) => {
@@ -98,7 +93,7 @@ export async function startProvider({ clock = Date as Clock } = {}) {
     }
     if (!coin?.price) return undefined;
     if (call === 'chart') {
-      return { ...chart(coin.price, CHART_SPANS[searchParams.get('range') ?? ''] ?? 1), asOf };
+      return { ...chart(coin.price, RANGES[chartRangeSchema.parse(searchParams.get('range'))].span), asOf };
     }
     if (call === 'exchanges') {
       return { exchanges: exchanges.get(id) ?? usualExchanges(coin, coin.price), asOf };
