@@ -19,7 +19,7 @@ interface Props {
 export function AssetRow({ asset, currency, isReadOnly, onPress }: Props) {
   const { t } = useTranslation('portfolio');
   const format = useMoneyFormat();
-  const { symbol, iconUrl } = useCoinLabel(asset.coinId);
+  const { symbol, iconUrl, isUnlisted } = useCoinLabel(asset.coinId);
   return (
     <View style={rowStyles.spaced}>
       <Card padding="row" onPress={onPress} style={rowStyles.row}>
@@ -31,7 +31,7 @@ export function AssetRow({ asset, currency, isReadOnly, onPress }: Props) {
               <Text variant="caption">{t('row.closed')}</Text>
             ) : (
               <Text variant="numberSmall" tone="muted">
-                {format.quantity(asset.quantity)}
+                {format.quantity(asset.quantity, isUnlisted ? undefined : symbol)}
               </Text>
             )}
             {isReadOnly && (

@@ -2,7 +2,6 @@ import { DISPLAY_COINS } from '@crypto-news/core/money/currencies';
 import type { Trade } from '@crypto-news/core/portfolio/schemas';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Figure } from '../../components/Figure';
 import { PriceStatus } from '../../components/PriceStatus';
 import { formatDateTime } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
@@ -45,13 +44,11 @@ export function AssetSummary({ trades, symbol, currency, onFix }: Props) {
         title={t('value')}
         figures={asset}
         currency={currency}
-        moreFigures={
-          <>
-            <Figure label={t('quantity')} value={format.quantity(asset.quantity, symbol)} />
-            <Figure label={t('averageCost')} value={format.price(asset.averageCost, currency)} />
-            <Figure label={t('priceNow')} value={format.price(asset.price, currency)} />
-          </>
-        }
+        moreLines={[
+          [t('quantity'), format.quantity(asset.quantity, symbol)],
+          [t('priceNow'), format.price(asset.price, currency)],
+          [t('averageCost'), format.price(asset.averageCost, currency)],
+        ]}
       >
         {!oversoldBy && <LeftOut valuation={valuation} currency={currency} isLoading={isLoading} />}
         <PriceStatus coinIds={[coinId].concat(DISPLAY_COINS[currency] ?? [])} />

@@ -3,13 +3,12 @@ import type { Valuation } from '@crypto-news/core/portfolio/valuation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Figures } from '../../components/Figure';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { formatDateTime } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
 import { useMoneyFormat } from '../../i18n/useMoneyFormat';
-import { SignedFigure } from './SignedFigure';
+import { Statement, type StatementLine } from './Statement';
 import { useTickerList } from './useCoinLabel';
 
 interface Props {
@@ -26,6 +25,11 @@ export function PeriodCard({ periods, currency, now, isLoading }: Props) {
   const [period, setPeriod] = useState<Period>('24h');
   const { gain, returnPct, onInvestedPct, hasBuys, unknownCoinIds } = periods[period];
   const coins = useTickerList(unknownCoinIds);
+  const lines: StatementLine[] = [
+    [t('period.gain'), format.signedMoney(gain, currency)],
+    [t('period.return'), format.signedPercent(returnPct)],
+  ];
+  if (hasBuys) lines.push([t('period.onInvested'), format.signedPercent(onInvestedPct)]);
   return (
     <Card>
       <Segments
@@ -34,16 +38,7 @@ export function PeriodCard({ periods, currency, now, isLoading }: Props) {
         value={period}
         onChange={setPeriod}
       />
-      <Figures>
-        <SignedFigure label={t('period.gain')} figure={format.signedMoney(gain, currency)} />
-        <SignedFigure label={t('period.return')} figure={format.signedPercent(returnPct)} />
-        {hasBuys && (
-          <SignedFigure
-            label={t('period.onInvested')}
-            figure={format.signedPercent(onInvestedPct)}
-          />
-        )}
-      </Figures>
+      <Statement lines={lines} />
       <Text variant="caption">
         {period === 'all'
           ? t('period.sinceFirstTrade')

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -62,9 +63,13 @@ export function PortfolioPicker({ portfolio, isReadOnly }: Props) {
           </Touchable>
         )}
       </View>
-      <IconButton icon={Plus} tone="link" label={t('create')} onPress={add} />
-      {portfolio && (
-        <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setOpen('actions')} />
+      {portfolio ? (
+        <>
+          <IconButton icon={Plus} tone="link" label={t('create')} onPress={add} />
+          <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setOpen('actions')} />
+        </>
+      ) : (
+        <Button isCompact variant="quiet" icon={Plus} label={t('create')} onPress={add} />
       )}
 
       <OptionPicker

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { Figure, Figures } from '../../components/Figure';
 import { Text } from '../../components/Text';
 import { useMoneyFormat } from '../../i18n/useMoneyFormat';
 import { space } from '../../theme/metrics';
 import { Profit } from './Profit';
-import { SignedFigure } from './SignedFigure';
+import { Statement, type StatementLine } from './Statement';
 
 interface Props {
   title: string;
@@ -17,13 +16,13 @@ interface Props {
   currency: string;
   /** Beside the title. */
   action?: ReactNode;
-  /** `Figure`s before the cost. */
-  moreFigures?: ReactNode;
+  /** Above the cost. */
+  moreLines?: StatementLine[];
   /** Notes on the figures. */
   children?: ReactNode;
 }
 
-export function SummaryCard({ title, figures, currency, action, moreFigures, children }: Props) {
+export function SummaryCard({ title, figures, currency, action, moreLines = [], children }: Props) {
   const { t } = useTranslation('portfolio');
   const format = useMoneyFormat();
   return (
@@ -45,18 +44,14 @@ export function SummaryCard({ title, figures, currency, action, moreFigures, chi
       </View>
       {children}
       <Divider />
-      <Figures>
-        {moreFigures}
-        <SignedFigure
-          label={t('unrealized')}
-          figure={format.signedMoney(figures.unrealized, currency)}
-        />
-        <SignedFigure
-          label={t('realized')}
-          figure={format.signedMoney(figures.realized, currency)}
-        />
-        <Figure label={t('cost')} value={format.money(figures.cost, currency)} />
-      </Figures>
+      <Statement
+        lines={[
+          ...moreLines,
+          [t('cost'), format.money(figures.cost, currency)],
+          [t('unrealized'), format.signedMoney(figures.unrealized, currency)],
+          [t('realized'), format.signedMoney(figures.realized, currency)],
+        ]}
+      />
       <Text variant="caption">{t('method')}</Text>
     </Card>
   );

@@ -84,6 +84,14 @@ export function TradeForm({ title, isNew, notice, ...setup }: Props) {
         error={isSubmitted && faults.coinId ? t('form.noCoin') : undefined}
         onChange={change('coinId')}
       />
+      {/* Before the amounts, since what can be sold and the price offered follow from it. */}
+      <DateTimeField
+        label={t('form.date')}
+        value={new Date(time)}
+        maximum={new Date(now)}
+        error={dateFault ? t(`form.dateFault.${dateFault}`) : undefined}
+        onChange={changeDate}
+      />
       <QuantityField
         ref={quantityInput}
         tradeId={setup.tradeId}
@@ -106,13 +114,6 @@ export function TradeForm({ title, isNew, notice, ...setup }: Props) {
         onChangeText={change('price')}
       />
       <CurrencyField value={values.priceCurrency} onChange={change('priceCurrency')} />
-      <DateTimeField
-        label={t('form.date')}
-        value={new Date(time)}
-        maximum={new Date(now)}
-        error={dateFault ? t(`form.dateFault.${dateFault}`) : undefined}
-        onChange={changeDate}
-      />
       <Field
         ref={noteInput}
         label={t('form.note')}

@@ -59,8 +59,8 @@ export function useTradeForm({ tradeId, draftSubject, initial }: TradeFormSetup)
   async function submit(typed: TradeValues) {
     const { fields, faults } = readValues(typed, { language, symbol, now: clock.now() });
     if (!fields) {
-      // Focus scrolls the first fault into view. The coin and the date sit next to these fields.
-      const isFirst = faults.coinId || faults.quantity;
+      // Focus scrolls the first fault into view. The coin and the date sit just above the quantity.
+      const isFirst = faults.coinId || faults.tradedAt || faults.quantity;
       return (isFirst ? quantityInput : faults.price ? priceInput : noteInput).current?.focus();
     }
     const outcome = await store(fields);
