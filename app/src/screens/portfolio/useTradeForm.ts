@@ -65,7 +65,8 @@ export function useTradeForm({ tradeId, draftSubject, initial }: TradeFormSetup)
     }
     const outcome = await store(fields);
     if (outcome === 'saved') {
-      showToast(t('form.saved'));
+      // The portfolio screens show the trade itself. A coin's page shows nothing of it.
+      if (navigation.getState()?.routes.at(-2)?.name === 'Coin') showToast(t('form.saved'));
       navigation.goBack();
     } else if (outcome === 'not-enough-balance') {
       setLacksBalance(true);
