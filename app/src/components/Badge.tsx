@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { tint, type Tone } from '../theme/colors';
+import { toneTint, type Tone } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon } from './Icon';
@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'muted', icon }: Props) {
   const color = useTheme().colors[tone];
   return (
     <View style={styles.holder}>
-      <View style={[styles.badge, { borderColor: color, backgroundColor: tint(color) }]}>
+      <View style={[styles.badge, { borderColor: color, backgroundColor: toneTint(tone) }]}>
         {icon && <Icon icon={icon} size={12} tone={tone} strokeWidth={2} />}
         <Text variant="overline" tone={tone} style={styles.label}>
           {label}

@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { tint } from '../theme/colors';
+import { toneTint } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon } from './Icon';
@@ -42,7 +42,7 @@ export function Banner({ kind = 'info', icon, title, message, action, onDismiss,
     <View
       role={kind === 'error' ? 'alert' : 'status'}
       aria-live={kind === 'error' ? 'assertive' : 'polite'}
-      style={[styles.banner, { backgroundColor: tint(color), borderStartColor: color }, style]}
+      style={[styles.banner, { backgroundColor: toneTint(tone), borderStartColor: color }, style]}
     >
       <Icon icon={icon ?? KINDS[kind].icon} tone={tone} />
       <View style={styles.body}>

@@ -7,6 +7,9 @@ import { makeStyles } from '../theme/theme';
 import { useCover } from './covers';
 import { ToastHost } from './Toast';
 
+/** Unlike `hidden`, a browser does not scroll this to reach a focused element. */
+const UNSCROLLABLE = Platform.select<object>({ web: { overflow: 'clip' } });
+
 interface Props {
   isOpen: boolean;
   label: string;
@@ -42,7 +45,7 @@ export function Overlay({ isOpen, label, onClose, onClosed, isDimmed = true, chi
       onRequestClose={onClose}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView style={[styles.fill, UNSCROLLABLE]}>
         <View {...directionProps(language)} style={styles.fill} onAccessibilityEscape={onClose}>
           <Pressable
             aria-hidden

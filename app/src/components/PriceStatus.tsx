@@ -31,13 +31,11 @@ export function PriceStatus({ coinId, coinIds = coinId ? [coinId] : [], style }:
   const isOnline = useIsOnline();
   const isSample = useMarket((market) => market.isSample);
   const source = useMarket((market) => market.source);
-  const oldest = useMarketWhile(isAwake, ({ coins }) =>
-    coinIds
-      .flatMap((id) => coins.get(id)?.asOf ?? [])
-      .sort()
-      .at(0),
+  const oldest = useMarketWhile(
+    isAwake,
+    ({ coins, asOf }) => coinIds.flatMap((id) => coins.get(id)?.asOf ?? []).sort()[0] ?? asOf,
   );
-  const { freshness, asOf } = useFreshness(oldest);
+  const { freshness, asOf } = useFreshness(oldest ?? undefined);
   if (source === '') return null;
 
   const tone = TONES[freshness];
@@ -46,7 +44,8 @@ export function PriceStatus({ coinId, coinIds = coinId ? [coinId] : [], style }:
     t(isOnline ? 'status.asOf' : 'status.offline', {
       time: formatMoment(asOf, language, clock.now()),
     });
-  const status = freshness === 'fresh' ? t('status.live') : age;
+  const live = isSample ? null : t('status.live');
+  const status = freshness === 'fresh' ? live : age;
   return (
     <View style={[styles.line, style]}>
       {status && (

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radius, space } from '../theme/metrics';
 import { makeStyles } from '../theme/theme';
@@ -61,6 +61,8 @@ export function Sheet({ isOpen, title, onClose, onClosed, isTall, children }: Pr
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={SLIDE}
+        // A browser scrolls the library's clipping container to reach an input focused mid-slide.
+        detached={Platform.OS === 'web'}
         enablePanDownToClose
         enableContentPanningGesture={!isTall}
         enableDynamicSizing={!isTall}

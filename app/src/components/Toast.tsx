@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { darkColors } from '../theme/colors';
+import { clock } from '../platform/clock';
 import { MAX_CONTENT_WIDTH, radius, shadow, space, TOUCH_TARGET } from '../theme/metrics';
 import { makeStyles } from '../theme/theme';
 import { useCovers } from './covers';
@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 const BOTTOM_CLEARANCE = 80;
 
 interface Toast {
+  until: number;
   message: string;
   action?: { label: string; onPress: () => void };
 }
@@ -23,20 +24,21 @@ const hideToast = () => useToast.setState({ toast: null });
 
 /** Says one thing for a few seconds, in place of the last. */
 export function showToast(message: string, action?: Toast['action']): void {
-  useToast.setState({ toast: { message, action } });
+  const until = clock.now() + (action ? 7 : 4) * SECOND;
+  useToast.setState({ toast: { message, action, until } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** The app and each cover have a host, and only the topmost draws. */
 export function ToastHost({ coverId }: { coverId?: string }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isTopmost = useCovers(({ ids }) => ids.at(-1) === coverId);
   const toast = useToast((state) => (isTopmost ? state.toast : null));
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, (toast.action ? 7 : 4) * SECOND);
+    const timer = setTimeout(hideToast, toast.until - clock.now());
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -46,15 +48,17 @@ export function ToastHost({ coverId }: { coverId?: string }) {
     hideToast();
     action?.onPress();
   };
+  // A sheet's own actions are at the bottom.
+  const place = coverId ? { top: top + space.lg } : { bottom: bottom + BOTTOM_CLEARANCE };
   return (
-    <View style={[styles.host, { bottom: bottom + BOTTOM_CLEARANCE }]}>
+    <View style={[styles.host, place]}>
       <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
         <Text variant="label" tone="onFill" style={styles.message}>
           {message}
         </Text>
         {action && (
           <Touchable onPress={act} style={styles.action}>
-            <Text variant="label" align="center" style={styles.actionLabel}>
+            <Text variant="label" tone="onFill" align="center" style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -86,5 +90,5 @@ const useStyles = makeStyles(({ colors, isDark }) => ({
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: space.md },
   action: { justifyContent: 'center' },
-  actionLabel: { color: darkColors.text, textDecorationLine: 'underline' },
+  actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -1,4 +1,4 @@
-import { darkColors, lightColors, tint } from './colors';
+import { darkColors, lightColors, tint, toneTint } from './colors';
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -32,7 +32,10 @@ describe.each([
   test.each(['text', 'muted', 'brand', 'link', 'gain', 'loss', 'warning', 'gold'])(
     '%s passes WCAG AA on every ground and on its own badge',
     (tone) => {
-      const badges = [colors.page, colors.card].map((ground) => over(tint(colors[tone]), ground));
+      const badges = [colors.page, colors.card].flatMap((ground) => [
+        over(tint(colors[tone]), ground),
+        over(toneTint(tone), ground),
+      ]);
       for (const ground of [...plainGrounds, ...badges]) {
         expect(contrast(colors[tone], ground)).toBeGreaterThanOrEqual(4.5);
       }

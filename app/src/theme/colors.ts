@@ -47,5 +47,8 @@ export const darkColors: Colors = {
 /** The colours that text and icons may take. */
 export type Tone = 'text' | 'muted' | 'brand' | 'link' | 'gain' | 'loss' | 'warning' | 'gold';
 
-/** The colour at 10%, for the ground of a badge or banner. */
+/** The colour at 10%. */
 export const tint = (color: string): string => `${color}19`;
+
+/** The ground of a badge or banner. The light theme's own shades turn muddy when thinned. */
+export const toneTint = (tone: Tone): string => tint(darkColors[tone]);

@@ -1,4 +1,3 @@
-import { moneyFormat } from '@crypto-news/core/money/format';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,13 +5,13 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Figure, Figures } from '../../components/Figure';
 import { useFiatQuote } from '../../components/useFiatQuote';
-import { useLanguage } from '../../i18n/language';
+import { useMoneyFormat } from '../../i18n/useMoneyFormat';
 import { useMarketWhile } from '../../state/market/store';
 import { usePreferences } from '../../state/preferences';
 
 export function MarketSummary() {
   const { t } = useTranslation('markets');
-  const format = moneyFormat(useLanguage());
+  const format = useMoneyFormat();
   const isAwake = useIsFocused();
   const fiat = usePreferences((preferences) => preferences.fiat);
   const { currency, fromUsd } = useFiatQuote();

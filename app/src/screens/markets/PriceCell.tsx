@@ -1,4 +1,3 @@
-import { moneyFormat } from '@crypto-news/core/money/format';
 import { MINUTE } from '@crypto-news/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,11 @@ import { Text } from '../../components/Text';
 import { useFiatQuote } from '../../components/useFiatQuote';
 import { formatMoment } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
+import { useMoneyFormat } from '../../i18n/useMoneyFormat';
 import { clock } from '../../platform/clock';
 import { useMarketWhile, type MarketState } from '../../state/market/store';
 import { usePreferences } from '../../state/preferences';
+import { TREND_TONES } from '../../theme/trendTones';
 
 const CHANGE_FIELDS = { '1h': 'change1h', '24h': 'change24h', '7d': 'change7d' } as const;
 
@@ -29,19 +30,15 @@ export function PriceCell({ coinId }: { coinId: string }) {
   const change = useMarketWhile(isAwake, ({ coins }) => coins.get(coinId)?.[field]);
   const asOf = useMarketWhile(isAwake, (market) => laggingSince(market, coinId));
   const { currency, fromUsd } = useFiatQuote();
+  const format = useMoneyFormat();
 
-  const format = moneyFormat(language);
   const { text, trend } = format.signedPercent(change);
   return (
     <View style={styles.cell} testID={`price-${coinId}`}>
       <Text variant="numberStrong" align="end">
         {format.shortPrice(fromUsd(price), currency)}
       </Text>
-      <Text
-        variant="numberSmall"
-        align="end"
-        tone={trend === 'gain' || trend === 'loss' ? trend : 'muted'}
-      >
+      <Text variant="numberSmall" align="end" tone={TREND_TONES[trend]}>
         {text}
       </Text>
       {asOf && (
