@@ -24,32 +24,38 @@ export function AssetRow({ asset, currency, isReadOnly, onPress }: Props) {
     <View style={rowStyles.spaced}>
       <Card padding="row" onPress={onPress} style={rowStyles.row}>
         <CoinIcon symbol={symbol} iconUrl={iconUrl} />
-        <View style={rowStyles.sides}>
-          <View style={rowStyles.start}>
-            <Text variant="strong">{symbol}</Text>
+        <View style={rowStyles.body}>
+          <View style={rowStyles.line}>
+            <Text variant="strong" style={rowStyles.start}>
+              {symbol}
+            </Text>
+            <Text variant="numberStrong" align="end" style={rowStyles.end}>
+              {format.money(asset.value, currency)}
+            </Text>
+          </View>
+          <View style={rowStyles.line}>
             {asset.quantity?.isZero() ? (
               <Text variant="caption">{t('row.closed')}</Text>
             ) : (
-              <Text variant="numberSmall" tone="muted">
+              <Text variant="numberSmall" tone="muted" style={rowStyles.start}>
                 {format.quantity(asset.quantity, isUnlisted ? undefined : symbol)}
               </Text>
             )}
-            {isReadOnly && (
-              <Text variant="caption" tone="gold">
-                {t('readOnly.label')}
-              </Text>
-            )}
+            <View style={rowStyles.end}>
+              {asset.gap ? (
+                <Text variant="caption" tone="warning" align="end">
+                  {t(`row.${asset.gap}`)}
+                </Text>
+              ) : (
+                <Profit figures={asset} currency={currency} isSmall />
+              )}
+            </View>
           </View>
-          <View style={rowStyles.end}>
-            <Text variant="numberStrong">{format.money(asset.value, currency)}</Text>
-            {asset.gap ? (
-              <Text variant="caption" tone="warning" align="end">
-                {t(`row.${asset.gap}`)}
-              </Text>
-            ) : (
-              <Profit figures={asset} currency={currency} isSmall />
-            )}
-          </View>
+          {isReadOnly && (
+            <Text variant="caption" tone="gold">
+              {t('readOnly.label')}
+            </Text>
+          )}
         </View>
       </Card>
     </View>

@@ -32,17 +32,17 @@ export const TradeRow = memo(function TradeRow(props: Props) {
     <View style={rowStyles.spaced}>
       <Card padding="none" stripe={side === 'buy' ? 'link' : 'muted'} style={styles.card}>
         <Touchable onPress={() => onEdit(trade)} style={styles.body}>
-          <View style={styles.line}>
+          <View style={rowStyles.line}>
             <Text variant="strong" style={rowStyles.start}>
               {title}
             </Text>
-            <Text variant="numberStrong" style={rowStyles.start}>
+            <Text variant="numberStrong" align="end" style={rowStyles.end}>
               {format.money(new Decimal(quantity).times(price), priceCurrency)}
             </Text>
           </View>
-          <View style={styles.line}>
+          <View style={rowStyles.line}>
             <Text variant="caption">{time}</Text>
-            <Text variant="caption" style={rowStyles.start}>
+            <Text variant="caption" align="end" style={rowStyles.end}>
               {t('trade.each', { price: format.price(price, priceCurrency) })}
             </Text>
           </View>
@@ -65,10 +65,4 @@ export const TradeRow = memo(function TradeRow(props: Props) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.button },
   body: { flex: 1, gap: 2, paddingVertical: space.sm + 2, paddingStart: space.md },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
 });

@@ -7,14 +7,9 @@ export const rowStyles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   spaced: { paddingBottom: space.sm },
+  body: { flex: 1, gap: 2, paddingVertical: 2 },
   // With large text or long figures the end drops below the start, and nothing is cut.
-  sides: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.md,
-    paddingVertical: 2,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   start: { maxWidth: '100%' },
-  end: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
+  end: { flexGrow: 1, maxWidth: '100%' },
 });
