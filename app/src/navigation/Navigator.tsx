@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AlertFormScreen } from '../screens/alerts/AlertFormScreen';
 import { ArticleScreen } from '../screens/article/ArticleScreen';
@@ -21,6 +22,12 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/**
+ * Under a card, a browser takes the screen out of the layout. Its list's rows then measure 0, and
+ * every one of them is drawn. Under a transparent modal it stays laid out, and `Scene` hides it.
+ */
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 export function Navigator() {
   const { t } = useTranslation();
   const { colors, isDark, isRtl } = useTheme();
@@ -39,7 +46,7 @@ export function Navigator() {
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
+        screenOptions={{ headerShown: false, animation, presentation }}
         screenLayout={({ children }) => <Scene>{children}</Scene>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
