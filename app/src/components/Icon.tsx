@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
@@ -14,7 +15,7 @@ interface Props {
 }
 
 /** Always decoration: the control or text beside it carries the meaning. */
-export function Icon(props: Props) {
+export const Icon = memo(function Icon(props: Props) {
   const { icon: Glyph, size = 18, tone = 'muted', strokeWidth = 1.75 } = props;
   const { colors, isRtl } = useTheme();
   return (
@@ -27,6 +28,6 @@ export function Icon(props: Props) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -16,6 +16,9 @@ import { ListHeading } from './ListHeading';
 import { MarketSummary } from './MarketSummary';
 import { PinnedCoins } from './PinnedCoins';
 
+/** Each keystroke replaces every drawn row, so few are drawn ahead of the screen. */
+const SEARCH_DRAW_DISTANCE = 70;
+
 const keyOf = (coin: ListedCoin) => coin.id;
 /** The list would otherwise hold its first row in place, and hide what is put above it. */
 const UNANCHORED = { disabled: true };
@@ -76,6 +79,7 @@ export const CoinList = memo(function CoinList({ query }: { query: string }) {
       ListHeaderComponent={header}
       ListEmptyComponent={isSearching ? NoMatches : null}
       maintainVisibleContentPosition={UNANCHORED}
+      drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : undefined}
       refreshing={isRefreshing}
       onRefresh={refresh}
       keyboardShouldPersistTaps="handled"
