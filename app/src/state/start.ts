@@ -1,4 +1,6 @@
 import { startSocket } from '../api/socket';
+import { startNotifications } from '../notifications/delivery';
+import { startAlerts } from './alerts/sync';
 import { deviceSettings } from './deviceSettings';
 import { loadEntitlement, startEntitlement } from './entitlement';
 import { loadMarket, startMarket } from './market/live';
@@ -18,6 +20,8 @@ async function start(): Promise<void> {
   void loadMarket();
   startMarket();
   startEntitlement();
+  startAlerts();
+  startNotifications();
   startSocket();
 }
 
