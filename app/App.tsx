@@ -13,6 +13,7 @@ import { directionProps } from './src/i18n/direction';
 import { followLanguage } from './src/i18n/followLanguage';
 import { useLanguage } from './src/i18n/language';
 import { Navigator } from './src/navigation/Navigator';
+import { NoticeHost } from './src/notifications/NoticeHost';
 import { reportError } from './src/platform/crashReporter';
 import { usePreferences } from './src/state/preferences';
 import { startApp } from './src/state/start';
@@ -65,6 +66,7 @@ function Window() {
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Navigator />
+      <NoticeHost />
       <ToastHost />
     </View>
   );

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '../notifications/log';
 import { MAX_CONTENT_WIDTH, radius, shadow, space, TOUCH_TARGET } from '../theme/metrics';
 import { makeStyles } from '../theme/theme';
 import { Badge } from './Badge';
@@ -31,7 +32,7 @@ export function HeaderMenu() {
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
   const { closeThen, onClosed } = useFollowUp(close);
-  const unread = 0 as number;
+  const unread = useUnreadCount();
   const withUnread = (label: string) =>
     unread > 0 ? t('menu.unread', { label, number: unread }) : label;
 

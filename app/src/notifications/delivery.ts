@@ -48,10 +48,11 @@ async function pickUp(announce: (fresh: Notification[]) => unknown): Promise<boo
 /** The background task. It may be all of the app that runs, so it loads what it needs. */
 export async function pickUpInBackground(): Promise<boolean> {
   await Promise.all([preferenceRecords.load(), refreshPermission()]);
-  const isSynced = await syncAlerts();
   // Without the permission they stay unannounced, for the banner to show on opening.
-  if (usePermission.getState().permission !== 'granted') return isSynced;
-  return pickUp(useForeground.getState().isForeground ? showInApp : showInSystem);
+  const isPermitted = usePermission.getState().permission === 'granted';
+  const announce = useForeground.getState().isForeground ? showInApp : showInSystem;
+  const results = await Promise.all([!isPermitted || pickUp(announce), syncAlerts()]);
+  return results.every(Boolean);
 }
 
 export function startNotifications(): void {
