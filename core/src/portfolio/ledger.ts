@@ -1,6 +1,6 @@
 import { DISPLAY_COINS } from '../money/currencies';
 import { Decimal, divide, settle, ZERO } from '../money/decimal';
-import { compareTimed, indexAt, timed, type Timed } from './order';
+import { indexAt, inReplayOrder, type Timed } from './order';
 import { converterTo, type Converter, type RateSeries } from './rates';
 import type { LedgerTrade } from './schemas';
 
@@ -78,25 +78,38 @@ function replayCoin(coinId: string, trades: Timed[], fiat: string, converter: Co
   return { coinId, steps, cost, hasQuotients };
 }
 
-/** Replays the trades at average cost. Do it when they or the rates change, not on each tick. */
-export function replayLedger(
-  trades: readonly LedgerTrade[],
-  currency: string,
-  rates: RateSeries,
-): Ledger {
-  const byCoin = new Map<string, Timed[]>();
+function groupByCoin(trades: readonly LedgerTrade[]) {
+  const byCoin = new Map<string, LedgerTrade[]>();
   for (const trade of trades) {
     const coinTrades = byCoin.get(trade.coinId);
-    if (coinTrades) coinTrades.push(timed(trade));
-    else byCoin.set(trade.coinId, [timed(trade)]);
+    if (coinTrades) coinTrades.push(trade);
+    else byCoin.set(trade.coinId, [trade]);
   }
+  return byCoin;
+}
 
+const areSame = (a: LedgerTrade[], b: LedgerTrade[]) =>
+  a.length === b.length && a.every((trade, index) => trade === b[index]);
+
+/**
+ * Gives a function that replays trades at average cost. Call it when they change, not on each tick.
+ * It remembers its last call, so an edit replays only the coin that it touched.
+ */
+export function ledgerReplayer(currency: string, rates: RateSeries) {
   const fiat = fiatBehind(currency);
   const converter = converterTo(fiat, rates);
-  const positions = [...byCoin].map(([coinId, coinTrades]) =>
-    replayCoin(coinId, coinTrades.sort(compareTimed), fiat, converter),
-  );
-  return { currency, converter, positions };
+  const replayed = new Map<string, { trades: LedgerTrade[]; position: Position }>();
+
+  return (allTrades: readonly LedgerTrade[]): Ledger => {
+    const positions = [...groupByCoin(allTrades)].map(([coinId, trades]) => {
+      const last = replayed.get(coinId);
+      if (last && areSame(last.trades, trades)) return last.position;
+      const position = replayCoin(coinId, inReplayOrder(trades), fiat, converter);
+      replayed.set(coinId, { trades, position });
+      return position;
+    });
+    return { currency, converter, positions };
+  };
 }
 
 /** The totals after every trade up to and including `time`. */

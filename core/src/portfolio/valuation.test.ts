@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Decimal, divide, ZERO } from '../money/decimal';
 import { lacksBalance } from './balance';
 import { closesNeeded, ratesNeeded } from './historyNeeds';
-import { replayLedger } from './ledger';
+import { ledgerReplayer } from './ledger';
 import type { RateSeries } from './rates';
 import type { Trade } from './schemas';
 import { buy, NOW, sell } from './testing/trades';
@@ -13,7 +13,7 @@ const PRICES: Record<string, string> = { bitcoin: '123.456', ethereum: '0.000007
 const RATES = { EUR: [['2025-06-01', '0.9']] } as const;
 
 const value = (trades: Trade[], currency = 'USD', rates: RateSeries = RATES, prices = PRICES) =>
-  valueLedger(replayLedger(trades, currency, rates), {
+  valueLedger(ledgerReplayer(currency, rates)(trades), {
     now: NOW,
     priceOf: (coinId) => prices[coinId],
     closesOf: () => [],
@@ -109,8 +109,18 @@ test('only the history that a ledger can read is asked for', () => {
     EUR: Date.parse('2022-06-01'),
     GBP: Date.parse('2022-06-01'),
   });
-  expect(closesNeeded(replayLedger(trades, 'EUR', {}), NOW)).toEqual({
+  expect(closesNeeded(ledgerReplayer('EUR', {})(trades), NOW)).toEqual({
     bitcoin: Date.parse('2024-06-09'),
     ethereum: Date.parse('2025-06-02'),
   });
+});
+
+test('an edit replays the coin that it touched, and no other', () => {
+  const replay = ledgerReplayer('USD', RATES);
+  const [bitcoin, ether] = [buy('1', 2), buy('1', 2, { coinId: 'ethereum' })];
+  const before = replay([bitcoin, ether]);
+  const after = replay([bitcoin, { ...ether, price: '7' }]);
+  expect(after.positions[0]).toBe(before.positions[0]);
+  expect(after.positions[1].cost.toFixed()).toBe('7');
+  expect(replay([bitcoin]).positions).toHaveLength(1);
 });

@@ -4,7 +4,7 @@ import { priceSchema, quantitySchema } from '../money/amountSchemas';
 import { DISPLAY_COINS } from '../money/currencies';
 import { Decimal } from '../money/decimal';
 import type { Known } from './figures';
-import { replayLedger } from './ledger';
+import { ledgerReplayer } from './ledger';
 import { tradeSchema } from './schemas';
 import { valueLedger } from './valuation';
 
@@ -68,7 +68,7 @@ function written<Name extends string>(figures: Record<NoInfer<Name>, Known>, nam
 export function valueInput(input: z.infer<typeof valueInputSchema>) {
   const prices = new Map(Object.entries(input.prices));
   const history = new Map(Object.entries(input.history));
-  const valuation = valueLedger(replayLedger(input.trades, input.currency, input.rates), {
+  const valuation = valueLedger(ledgerReplayer(input.currency, input.rates)(input.trades), {
     now: Date.parse(input.now),
     priceOf: (coinId) => prices.get(coinId),
     closesOf: (coinId) => history.get(coinId),

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { replayLedger } from '@crypto-news/core/portfolio/ledger';
+import { ledgerReplayer } from '@crypto-news/core/portfolio/ledger';
 import { newId } from '../../platform/ids';
 import { useEntitlement } from '../../state/entitlement';
 import { withList, NO_MARKET } from '../../state/market/snapshot';
@@ -19,7 +19,7 @@ jest.mock('../../api/request', () => ({
 }));
 jest.mock('@crypto-news/core/portfolio/ledger', () => {
   const ledger = jest.requireActual('@crypto-news/core/portfolio/ledger');
-  return { ...ledger, replayLedger: jest.fn(ledger.replayLedger) };
+  return { ...ledger, ledgerReplayer: jest.fn(ledger.ledgerReplayer) };
 });
 
 const Stack = createNativeStackNavigator();
@@ -69,10 +69,10 @@ test('a tick changes the figures without replaying the trades', async () => {
     ['bitcoin', 'sell', '1', '40000'],
   ]);
   expect(figure('Total P/L').getByText('+$15,000.00')).toBeTruthy();
-  replayLedger.mockClear();
+  ledgerReplayer.mockClear();
   await act(async () => setPrice(10_000));
   expect(figure('Total P/L').getByText('−$10,000.00')).toBeTruthy();
-  expect(replayLedger).not.toHaveBeenCalled();
+  expect(ledgerReplayer).not.toHaveBeenCalled();
 });
 
 test('a coin that a sync left oversold is left out, and leads to the trade to fix', async () => {

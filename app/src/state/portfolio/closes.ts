@@ -1,5 +1,6 @@
 import { closesSchema } from '@crypto-news/core/api/market';
 import { DAY, isoTime } from '@crypto-news/core/time';
+import { hasStatus } from '../../api/errors';
 import { request } from '../../api/request';
 import { createCache } from '../../storage/cache';
 import { createHistory, heldHistorySchema, type Points } from './history';
@@ -27,7 +28,13 @@ export const useCloses = createHistory({
   thin,
   async fetch(coinId, from) {
     const query = { from: isoTime(from) };
-    const reply = await request(`/coins/${coinId}/closes`, { query, schema: closesSchema });
-    return { points: reply.closes, isComplete: reply.isComplete };
+    try {
+      const reply = await request(`/coins/${coinId}/closes`, { query, schema: closesSchema });
+      return { points: reply.closes, isComplete: reply.isComplete };
+    } catch (error) {
+      // The coin is not listed, though it may be again.
+      if (hasStatus(error, 404)) return { points: [], isComplete: false };
+      throw error;
+    }
   },
 });

@@ -1,6 +1,6 @@
 import type { Series } from '@crypto-news/core/portfolio/rates';
 import { DAY, HOUR, MINUTE, SECOND } from '@crypto-news/core/time';
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type QueryState } from '@tanstack/react-query';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -9,7 +9,8 @@ import { useMarket } from '../market/store';
 
 /** The latest points may have been late or provisional, so a refresh asks for them again. */
 const OVERLAP = 7 * DAY;
-const RETRY_INTERVAL = 15 * SECOND;
+const FIRST_RETRY = 3 * SECOND;
+const CHECK_INTERVAL = 10 * MINUTE;
 
 export const heldHistorySchema = z.object({
   sourceId: z.string(),
@@ -27,6 +28,12 @@ interface Source {
   fetch(id: string, from: number): Promise<{ points: Points; isComplete: boolean }>;
   /** Drops the points that nothing will read again. */
   thin?(points: Points, now: number): Points;
+}
+
+function refreshDelay({ state }: { state: QueryState<boolean> }): number {
+  if (state.data && !state.error) return CHECK_INTERVAL;
+  const tries = state.dataUpdateCount + state.errorUpdateCount;
+  return Math.min(FIRST_RETRY * 2 ** tries, CHECK_INTERVAL);
 }
 
 function merge(older: Points, newer: Points): Points {
@@ -79,8 +86,7 @@ export function createHistory({ name, read, write, fetch, thin = (points) => poi
       queries: Object.entries(needs).map(([id, from]) => ({
         queryKey: [name, sourceId, id, from],
         queryFn: () => complete(id, from, sourceId),
-        refetchInterval: ({ state }: { state: { data?: boolean; error: unknown } }) =>
-          state.data && !state.error ? 10 * MINUTE : RETRY_INTERVAL,
+        refetchInterval: refreshDelay,
       })),
       combine: (results) => results.some((result) => !result.isFetched),
     });

@@ -1,5 +1,5 @@
 import { closesNeeded, ratesNeeded } from '@crypto-news/core/portfolio/historyNeeds';
-import { replayLedger } from '@crypto-news/core/portfolio/ledger';
+import { ledgerReplayer } from '@crypto-news/core/portfolio/ledger';
 import type { Trade } from '@crypto-news/core/portfolio/schemas';
 import { valueLedger } from '@crypto-news/core/portfolio/valuation';
 import { DAY, SECOND } from '@crypto-news/core/time';
@@ -16,7 +16,8 @@ export function useValuation(trades: Trade[], currency: string, { hasPeriods = t
   const today = Math.floor(now / DAY) * DAY;
   const rateNeeds = useMemo(() => ratesNeeded(trades, currency, today), [trades, currency, today]);
   const { rates, isLoading: areRatesLoading } = useRates(rateNeeds);
-  const ledger = useMemo(() => replayLedger(trades, currency, rates), [trades, currency, rates]);
+  const replay = useMemo(() => ledgerReplayer(currency, rates), [currency, rates]);
+  const ledger = useMemo(() => replay(trades), [replay, trades]);
 
   const closes = useCloses(hasPeriods ? closesNeeded(ledger, now) : {});
   const market = useMarketWhile(useIsFocused(), ({ coins }) => coins);
