@@ -17,7 +17,7 @@ import { useMoneyFormat } from '../../i18n/useMoneyFormat';
 import { formatWatched, unitOf } from '../../notifications/wording';
 import { switchAlert } from '../../state/alerts/edits';
 import { alertRecords, isActive, type StoredAlert } from '../../state/alerts/records';
-import { useWatchedValue } from '../../state/alerts/watchedValue';
+import { isOutside, useWatchedValue } from '../../state/alerts/watchedValue';
 import { useMarket } from '../../state/market/store';
 import { space } from '../../theme/metrics';
 import { useCoinLabel } from '../portfolio/useCoinLabel';
@@ -55,6 +55,7 @@ export function AlertCard({ alert, onDelete }: { alert: StoredAlert; onDelete: (
     (status === 'unsent' || status === 'limit' || status === 'invalid') && t(`note.${status}`),
     status === 'paused' && isUnsent && t('note.pauseUnsent'),
     hasMarket && value === null && t('note.noValue'),
+    status === 'active' && value && isOutside(value, alert) && t('note.outside'),
     alert.lastTriggeredAt &&
       t('note.fired', { time: formatDateTime(alert.lastTriggeredAt, language) }),
   ].filter((note) => typeof note === 'string');
