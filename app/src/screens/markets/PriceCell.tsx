@@ -1,5 +1,6 @@
 import { MINUTE } from '@crypto-news/core/time';
 import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -21,7 +22,7 @@ function laggingSince({ coins, asOf: listAsOf }: MarketState, coinId: string) {
 }
 
 /** The only part of a row that listens to ticks, and only to the figures that it shows. */
-export function PriceCell({ coinId }: { coinId: string }) {
+export const PriceCell = memo(function PriceCell({ coinId }: { coinId: string }) {
   const { t } = useTranslation('markets');
   const language = useLanguage();
   const isAwake = useIsFocused();
@@ -48,6 +49,6 @@ export function PriceCell({ coinId }: { coinId: string }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ cell: { flexGrow: 1, maxWidth: '100%' } });
