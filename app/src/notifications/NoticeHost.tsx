@@ -1,3 +1,4 @@
+import type { Notification } from '@crypto-news/core/api/notifications';
 import { SECOND } from '@crypto-news/core/time';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
@@ -5,7 +6,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Notification } from '../api/notifications';
 import { Banner } from '../components/Banner';
 import { useCovers } from '../components/covers';
 import { Icon } from '../components/Icon';

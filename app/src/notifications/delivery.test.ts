@@ -46,11 +46,18 @@ test('the background task raises a missed crossing once, with its value and time
 
 test('with alerts switched off a crossing is only logged, and events still come', async () => {
   await setPreferences({ pushAlerts: false });
-  const event = crossing({ kind: 'marketEvent', title: 'Exchange halts', articleId: 'a1' });
-  server.notifications = [crossing(), event];
+  const events = [
+    { type: 'article', title: 'Exchange halts', articleId: 'a1', language: 'en' },
+    { type: 'move', change1h: -6.5, price: 50_000 },
+  ].map((event) => crossing({ kind: 'marketEvent', alertId: null, event }));
+  server.notifications = [crossing(), ...events];
   await pickUpInBackground();
-  expect(raised()).toMatchObject([{ title: 'Exchange halts' }]);
-  expect(notificationLog.get()).toHaveLength(2);
+  expect(
+    raised()
+      .map(({ title }) => title)
+      .sort(),
+  ).toEqual(['Exchange halts', expect.stringMatching(/^bitcoin: .?−6\.50%.? in an hour$/)]);
+  expect(notificationLog.get()).toHaveLength(3);
 });
 
 test('without the permission, a crossing waits for the banner', async () => {

@@ -1,11 +1,8 @@
+import { notificationMessageSchema, type Notification } from '@crypto-news/core/api/notifications';
 import { create } from 'zustand';
 import { reportUnlessOffline } from '../api/errors';
 import { keepFresh } from '../api/keepFresh';
-import {
-  fetchNotifications,
-  notificationMessageSchema,
-  type Notification,
-} from '../api/notifications';
+import { fetchNewestNotifications } from '../api/notifications';
 import { onMessage } from '../api/socket';
 import { reportError } from '../platform/crashReporter';
 import { onForegroundChange, useForeground } from '../platform/foreground';
@@ -13,7 +10,7 @@ import { syncAlerts } from '../state/alerts/sync';
 import { loadMarket } from '../state/market/live';
 import { currentOwner, onOwnerChange } from '../state/owner';
 import { preferenceRecords, usePreferences } from '../state/preferences';
-import { receive } from './log';
+import { MAX_ENTRIES, receive } from './log';
 import { refreshPermission, usePermission } from './permission';
 import { system } from './system';
 import { describe } from './wording';
@@ -36,7 +33,7 @@ async function showInSystem(fresh: Notification[]): Promise<void> {
 async function pickUp(announce: (fresh: Notification[]) => unknown): Promise<boolean> {
   const owner = currentOwner();
   try {
-    const notifications = await fetchNotifications();
+    const notifications = await fetchNewestNotifications(MAX_ENTRIES);
     if (owner === currentOwner()) await receive(notifications, announce);
     return true;
   } catch (error) {

@@ -1,11 +1,11 @@
+import { notificationSchema, type Notification } from '@crypto-news/core/api/notifications';
 import { z } from 'zod';
-import { notificationSchema, type Notification } from '../api/notifications';
 import { createQueue } from '../platform/queues';
 import { currentOwner } from '../state/owner';
 import { usePreferences } from '../state/preferences';
 import { createOwnedValue } from '../state/storedValue';
 
-const MAX_ENTRIES = 100;
+export const MAX_ENTRIES = 100;
 
 const entrySchema = z.object({ notification: notificationSchema, isRead: z.boolean() });
 export type LogEntry = z.infer<typeof entrySchema>;

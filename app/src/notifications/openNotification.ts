@@ -1,13 +1,13 @@
-import type { Notification } from '../api/notifications';
+import type { Notification } from '@crypto-news/core/api/notifications';
 import { navigationRef } from '../navigation/routes';
 import { markRead, notificationLog } from './log';
 
 /** Leads to the article or the coin that a notification is about. */
 export function openNotification(notification: Notification): void {
   void markRead(notification.id);
-  const articleId = notification.kind === 'alert' ? null : notification.articleId;
+  const event = notification.kind === 'alert' ? null : notification.event;
   const { coinId } = notification;
-  if (articleId) navigationRef.navigate('Article', { articleId });
+  if (event?.type === 'article') navigationRef.navigate('Article', { articleId: event.articleId });
   else if (coinId) navigationRef.navigate('Coin', { coinId });
   else navigationRef.navigate('Tabs', { screen: 'Markets' }, { pop: true });
 }

@@ -1,7 +1,7 @@
+import type { Alert } from '@crypto-news/core/api/alerts';
+import type { Notification } from '@crypto-news/core/api/notifications';
 import type { Language } from '@crypto-news/core/api/common';
 import { moneyFormat, type Figure } from '@crypto-news/core/money/format';
-import type { Alert } from '../api/alerts';
-import type { Notification } from '../api/notifications';
 import { formatDateTime } from '../i18n/dates';
 import { i18n } from '../i18n/i18n';
 import { useMarket } from '../state/market/store';
@@ -20,11 +20,20 @@ export function formatWatched(value: Figure, { type, currency }: Measure, langua
 export function describe(notification: Notification, language: Language) {
   const t = i18n.getFixedT(language, 'notifications');
   const time = formatDateTime(notification.createdAt, language);
-  if (notification.kind !== 'alert') return { title: notification.title, body: time };
-
-  const { alertType: type, coinId, side, currency, isSample } = notification;
+  const format = moneyFormat(language);
+  const { coinId } = notification;
   const coin = useMarket.getState().coins.get(coinId ?? '')?.symbol ?? coinId;
-  const bound = moneyFormat(language).exact(notification.bound, unitOf({ type, currency }));
+  if (notification.kind === 'marketEvent') {
+    const { event } = notification;
+    if (event.type === 'article') return { title: event.title, body: time };
+    return {
+      title: t('move', { coin, change: format.signedPercent(event.change1h).text }),
+      body: t('crossing', { value: format.price(event.price, 'USD'), time }),
+    };
+  }
+
+  const { alertType: type, side, currency, isSample } = notification;
+  const bound = format.exact(notification.bound, unitOf({ type, currency }));
   const value = formatWatched(notification.value, { type, currency }, language);
   return {
     title: t(`${type}.${side}`, { coin, bound }),

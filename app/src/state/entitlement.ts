@@ -4,7 +4,7 @@ import { HOUR, SECOND } from '@crypto-news/core/time';
 import { create } from 'zustand';
 import { reportUnlessOffline } from '../api/errors';
 import { keepFresh } from '../api/keepFresh';
-import { request } from '../api/request';
+import { billing } from '../billing/billing';
 import { clock } from '../platform/clock';
 import { coalesce } from '../platform/queues';
 import { onOwnerChange } from './owner';
@@ -56,7 +56,7 @@ export async function setEntitlement(entitlement: Entitlement): Promise<void> {
 export const refreshEntitlement: () => Promise<boolean> = coalesce(async () => {
   const asked = generation;
   try {
-    const entitlement = await request('/entitlement', { schema: entitlementSchema });
+    const entitlement = await billing.entitlement();
     if (asked === generation) await setEntitlement(entitlement);
     return true;
   } catch (error) {

@@ -1,3 +1,4 @@
+import { sideOf } from '@crypto-news/core/alerts/value';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { useMoneyFormat } from '../../i18n/useMoneyFormat';
 import { formatWatched, unitOf } from '../../notifications/wording';
 import { switchAlert } from '../../state/alerts/edits';
 import { alertRecords, isActive, type StoredAlert } from '../../state/alerts/records';
-import { isOutside, useWatchedValue } from '../../state/alerts/watchedValue';
+import { useWatchedValue } from '../../state/alerts/watchedValue';
 import { useMarket } from '../../state/market/store';
 import { space } from '../../theme/metrics';
 import { useCoinLabel } from '../portfolio/useCoinLabel';
@@ -55,7 +56,7 @@ export function AlertCard({ alert, onDelete }: { alert: StoredAlert; onDelete: (
     (status === 'unsent' || status === 'limit' || status === 'invalid') && t(`note.${status}`),
     status === 'paused' && isUnsent && t('note.pauseUnsent'),
     hasMarket && value === null && t('note.noValue'),
-    status === 'active' && value && isOutside(value, alert) && t('note.outside'),
+    status === 'active' && value && sideOf(value, alert) !== 'inside' && t('note.outside'),
     alert.lastTriggeredAt &&
       t('note.fired', { time: formatDateTime(alert.lastTriggeredAt, language) }),
   ].filter((note) => typeof note === 'string');

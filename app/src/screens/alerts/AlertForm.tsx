@@ -1,3 +1,5 @@
+import { ALERT_REPEATS, ALERT_TYPES } from '@crypto-news/core/alerts/rule';
+import { sideOf } from '@crypto-news/core/alerts/value';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -19,13 +21,10 @@ import { useLanguage } from '../../i18n/language';
 import { askPermission } from '../../notifications/permission';
 import { formatWatched, unitOf } from '../../notifications/wording';
 import { saveAlert } from '../../state/alerts/edits';
-import { isOutside, useWatchedValue } from '../../state/alerts/watchedValue';
+import { useWatchedValue } from '../../state/alerts/watchedValue';
 import { useMarket } from '../../state/market/store';
 import { alertDrafts, readValues, type AlertValues } from './alertValues';
 import { DeliveryBanner } from './DeliveryBanner';
-
-const TYPES = ['price', 'marketCap', 'btcDominance'] as const;
-const REPEATS = ['once', 'always'] as const;
 
 interface Props {
   title: string;
@@ -99,7 +98,7 @@ export function AlertForm({ title, alertId, draftSubject, draft, clean }: Props)
       )}
       <Segments
         label={t('form.type')}
-        options={TYPES.map((value) => ({ value, label: t(`type.${value}`) }))}
+        options={ALERT_TYPES.map((value) => ({ value, label: t(`type.${value}`) }))}
         {...bind('type')}
       />
       {hasCoin && <CoinField {...bind('coinId')} error={errorOf('coinId')} />}
@@ -111,14 +110,14 @@ export function AlertForm({ title, alertId, draftSubject, draft, clean }: Props)
       )}
       <AmountField ref={upperInput} kind="bound" isOptional {...boundProps('upper')} />
       <AmountField ref={lowerInput} kind="bound" isOptional {...boundProps('lower')} />
-      {rule && current && isOutside(current, rule) && (
+      {rule && current && sideOf(current, rule) !== 'inside' && (
         <Banner kind="warning" message={t('form.alreadyOutside')} />
       )}
       {hasCoin && <CurrencyField {...bind('currency')} />}
       <FieldFrame label={t('form.repeat')} hint={t(`form.${values.repeat}Hint`)}>
         <Segments
           label={t('form.repeat')}
-          options={REPEATS.map((value) => ({ value, label: t(`repeat.${value}`) }))}
+          options={ALERT_REPEATS.map((value) => ({ value, label: t(`repeat.${value}`) }))}
           {...bind('repeat')}
         />
       </FieldFrame>

@@ -1,9 +1,9 @@
+import { findFaults } from '@crypto-news/core/alerts/rule';
+import { alertSchema } from '@crypto-news/core/api/alerts';
 import type { Language } from '@crypto-news/core/api/common';
-import { Decimal } from '@crypto-news/core/money/decimal';
 import { moneyFormat } from '@crypto-news/core/money/format';
 import { parseAmount } from '@crypto-news/core/money/parseAmount';
 import { z } from 'zod';
-import { alertSchema } from '../../api/alerts';
 import { unitOf } from '../../notifications/wording';
 import type { AlertRule } from '../../state/alerts/edits';
 import { createDrafts } from '../../state/drafts';
@@ -21,9 +21,6 @@ export function toValues(rule: AlertRule, language: Language): AlertValues {
   return valuesSchema.parse({ ...rule, lower: text(rule.lower), upper: text(rule.upper) });
 }
 
-type Fault = 'noCoin' | 'noBound' | 'notBelowUpper' | 'notPercentage';
-type Faults = Partial<Record<'coinId' | 'lower' | 'upper', Fault>>;
-
 /** `rule` is null if anything is at fault. An amount that cannot be read has its field to say why. */
 export function readValues(values: AlertValues, language: Language) {
   const isDominance = values.type === 'btcDominance';
@@ -33,12 +30,7 @@ export function readValues(values: AlertValues, language: Language) {
   };
   const [lower, upper] = [read(values.lower), read(values.upper)];
 
-  const faults: Faults = {};
-  if (!isDominance && !values.coinId) faults.coinId = 'noCoin';
-  if (lower === null && upper === null) faults.upper = 'noBound';
-  if (lower && upper && new Decimal(lower).gte(upper)) faults.lower = 'notBelowUpper';
-  if (isDominance && lower && new Decimal(lower).gte(100)) faults.lower = 'notPercentage';
-  if (isDominance && upper && new Decimal(upper).gte(100)) faults.upper = 'notPercentage';
+  const faults = findFaults({ ...values, lower, upper });
 
   const isSound = lower !== undefined && upper !== undefined && Object.keys(faults).length === 0;
   const coinId = isDominance ? null : values.coinId;

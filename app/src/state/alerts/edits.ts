@@ -1,6 +1,6 @@
+import type { Alert } from '@crypto-news/core/api/alerts';
 import { FREE_LIMITS } from '@crypto-news/core/limits';
 import { isoTime } from '@crypto-news/core/time';
-import type { Alert } from '../../api/alerts';
 import { clock } from '../../platform/clock';
 import { newId } from '../../platform/ids';
 import { useEntitlement } from '../entitlement';

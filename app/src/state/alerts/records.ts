@@ -1,5 +1,5 @@
+import { alertSchema } from '@crypto-news/core/api/alerts';
 import { z } from 'zod';
-import { alertSchema } from '../../api/alerts';
 import { createRecordStore } from '../records';
 
 const storedAlertSchema = alertSchema.extend({

@@ -1,4 +1,5 @@
 import { ApiError } from '../../api/errors';
+import { request } from '../../api/request';
 import { newId } from '../../platform/ids';
 import { useEntitlement } from '../entitlement';
 import { ownerFile } from '../owner';
@@ -110,4 +111,11 @@ test("an alert past the server's limit is kept, and starts when there is room", 
   await syncAlerts();
   expect([...server.alerts.keys()]).toEqual([second]);
   expect(recordOf(second).item.refusal).toBeUndefined();
+});
+
+test('an edit to an alert that was deleted elsewhere leaves the outbox', async () => {
+  await add();
+  request.mockRejectedValueOnce(new ApiError('refused', { status: 410 }));
+  expect(await syncAlerts()).toBe(true);
+  expect(alertRecords.getItems()).toEqual([]);
 });

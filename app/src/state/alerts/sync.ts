@@ -1,4 +1,5 @@
-import { deleteAlert, fetchAlerts, putAlert, type Alert } from '../../api/alerts';
+import type { Alert } from '@crypto-news/core/api/alerts';
+import { deleteAlert, fetchAlerts, putAlert } from '../../api/alerts';
 import { hasStatus, isTemporary, reportUnlessOffline } from '../../api/errors';
 import { keepFresh } from '../../api/keepFresh';
 import { reportError } from '../../platform/crashReporter';
@@ -20,6 +21,8 @@ async function deliver(record: AlertRecord): Promise<AlertRecord> {
     await (item ? putAlert(item) : deleteAlert(id));
     return { ...record, isUnsent: false, item: item && { ...item, refusal: undefined } };
   } catch (error) {
+    // Another of the owner's devices has deleted it.
+    if (hasStatus(error, 410)) return { ...record, isUnsent: false, item: null };
     if (!item && hasStatus(error, 404)) return { ...record, isUnsent: false };
     if (!item || isTemporary(error) || hasStatus(error, 401)) throw error;
     const refusal = hasStatus(error, 402) ? 'limit' : 'invalid';
