@@ -45,9 +45,9 @@ export function PlanChoice({ plans, value, onChange }: Props) {
               <View style={styles.line}>
                 <Text variant="strong">{t(`${plan.id}.name`)}</Text>
                 {percent > 0 && <Badge tone="gain" label={t('saving', { percent })} />}
-                <Text variant="numberStrong" style={styles.price}>
-                  {money(plan.price, plan.currency)}
-                </Text>
+                <View style={styles.price}>
+                  <Text variant="numberStrong">{money(plan.price, plan.currency)}</Text>
+                </View>
               </View>
               <Text variant="caption">
                 {t(`${plan.id}.note`, { price: money(pricePerMonth(plan), plan.currency) })}
@@ -75,5 +75,6 @@ const useStyles = makeStyles(({ colors }) => ({
   chosen: { borderColor: colors.link },
   body: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  // On a view, because a figure's text runs left to right in Arabic too.
   price: { marginStart: 'auto' },
 }));
