@@ -1,7 +1,11 @@
 import type { Coin, MarketGlobal, Rates } from '@crypto-news/core/api/market';
 
 /** A coin that an update left out keeps its last figures, and `asOf` tells their age. */
-export type DatedCoin = Coin & { asOf: string };
+export type DatedCoin = Coin & {
+  asOf: string;
+  /** When an update last held its figures, which the provider may have stamped earlier. */
+  seenAt: number;
+};
 
 /** The market at one moment. It never changes: an update makes a new one. */
 export interface MarketSnapshot {
