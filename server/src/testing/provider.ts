@@ -93,7 +93,10 @@ export async function startProvider({ clock = Date as Clock } = {}) {
     }
     if (!coin?.price) return undefined;
     if (call === 'chart') {
-      return { ...chart(coin.price, RANGES[chartRangeSchema.parse(searchParams.get('range'))].span), asOf };
+      return {
+        ...chart(coin.price, RANGES[chartRangeSchema.parse(searchParams.get('range'))].span),
+        asOf,
+      };
     }
     if (call === 'exchanges') {
       return { exchanges: exchanges.get(id) ?? usualExchanges(coin, coin.price), asOf };

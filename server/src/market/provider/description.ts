@@ -5,6 +5,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import jsonata from 'jsonata';
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { StartError } from '../../startError';
 
 /** JSONata throws plain objects. */
 export const messageOf = (error: unknown) =>
@@ -48,6 +49,7 @@ const chartCall = z.strictObject({
 });
 
 const access = {
+  url: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
   key: z
     .strictObject({
       header: z
@@ -76,7 +78,6 @@ const descriptionSchema = z.strictObject({
     .default({}),
   ratesProvider: z
     .strictObject({
-      url: z.url({ protocol: /^https?$/ }).optional(),
       everyMinutes: count.default(60),
       ...access,
     })
@@ -131,6 +132,6 @@ export function readDescription(file: string): Description {
     const text = decodeBuffer(readFileSync(file), { defaultEncoding: 'utf-8' });
     return parseDescription(parse(text, { merge: true }));
   } catch (error) {
-    throw new Error(`MARKET_CONFIG (${file}): ${messageOf(error)}`, { cause: error });
+    throw new StartError(`MARKET_CONFIG (${file}): ${messageOf(error)}`, { cause: error });
   }
 }

@@ -47,7 +47,10 @@ export const coinRow = z.object({
   change24h: signedFigure,
   change7d: signedFigure,
   marketCap: figure,
-  volume24h: number.refine((value) => value >= 0).nullable().catch(null),
+  volume24h: number
+    .refine((value) => value >= 0)
+    .nullable()
+    .catch(null),
   supply: figure,
   asOf: optionalTime,
 });
@@ -55,7 +58,10 @@ export const coinRow = z.object({
 export const globalRow = z
   .object({
     totalMarketCap: figure,
-    btcDominance: positive.refine((share) => share <= 100).nullable().catch(null),
+    btcDominance: positive
+      .refine((share) => share <= 100)
+      .nullable()
+      .catch(null),
     updatedAt: optionalTime,
   })
   .refine((row) => row.totalMarketCap ?? row.btcDominance, 'needs totalMarketCap or btcDominance');

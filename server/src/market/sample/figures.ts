@@ -112,6 +112,40 @@ export const SAMPLE_COINS: SampleCoin[] = [
 ];
 
 /** Units per USD. */
-export const SAMPLE_RATES: Record<string, number> = { AED: 3.6725, ARS: 940, AUD: 1.51, BRL: 5.5, CAD: 1.37, CHF: 0.88, CLP: 930, CNY: 7.2, COP: 4050, CZK: 23, DKK: 6.86, EGP: 48.5, EUR: 0.92, GBP: 0.78, HKD: 7.8, IDR: 15900, INR: 83.7, JPY: 151, KRW: 1360, KZT: 475, MAD: 9.85, MXN: 18.6, NOK: 10.7, NZD: 1.65, PLN: 3.95, QAR: 3.64, RUB: 90, SAR: 3.75, SEK: 10.5, SGD: 1.34, TRY: 33.5, UAH: 41, ZAR: 18.2 };
+export const SAMPLE_RATES: Record<string, number> = {
+  AED: 3.6725,
+  ARS: 940,
+  AUD: 1.51,
+  BRL: 5.5,
+  CAD: 1.37,
+  CHF: 0.88,
+  CLP: 930,
+  CNY: 7.2,
+  COP: 4050,
+  CZK: 23,
+  DKK: 6.86,
+  EGP: 48.5,
+  EUR: 0.92,
+  GBP: 0.78,
+  HKD: 7.8,
+  IDR: 15900,
+  INR: 83.7,
+  JPY: 151,
+  KRW: 1360,
+  KZT: 475,
+  MAD: 9.85,
+  MXN: 18.6,
+  NOK: 10.7,
+  NZD: 1.65,
+  PLN: 3.95,
+  QAR: 3.64,
+  RUB: 90,
+  SAR: 3.75,
+  SEK: 10.5,
+  SGD: 1.34,
+  TRY: 33.5,
+  UAH: 41,
+  ZAR: 18.2,
+};
 
 export const PEGGED_CURRENCIES = new Set(['AED', 'HKD', 'QAR', 'SAR']);
