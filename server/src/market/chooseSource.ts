@@ -7,7 +7,7 @@ import { createProviderSource } from './provider/providerSource';
 import { createSampleSource } from './sample/sampleSource';
 import type { MarketSource } from './source';
 
-type Surroundings = Pick<ProviderOptions, 'clock' | 'stop' | 'spend' | 'warn'>;
+type Surroundings = Pick<ProviderOptions, 'clock' | 'stop' | 'spend' | 'warn' | 'report'>;
 
 /** The provider that the settings name, if any. */
 export function readProvider(settings: Settings) {

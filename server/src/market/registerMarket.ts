@@ -7,6 +7,7 @@ import { dropOldHourlyCloses } from './historyQueries';
 import { openLiveMarket } from './live';
 import type { Market } from './market';
 import { createPoller } from './poll';
+import { reportFailure } from './report';
 import { registerMarketRoutes } from './routes';
 import { createSpending } from './shares';
 
@@ -24,6 +25,7 @@ export async function registerMarket(http: Http, services: Services): Promise<Ma
     stop: closing.signal,
     spend: createSpending(services),
     warn: (message) => log.warn(`Market provider: ${message}`),
+    report: (error) => reportFailure(log, error),
   });
   const live = await openLiveMarket(services, source);
   const { market, poll } = createPoller(services, source, live);

@@ -22,6 +22,8 @@ export interface ProviderOptions {
   /** Counts one call against a share of the plan. False when the share is spent. */
   spend(share: Share, allowance: Plan['allowances'][Share]): Promise<boolean>;
   warn(message: string): void;
+  /** A failure that the rest of the answer survived. */
+  report(error: unknown): void;
 }
 
 type Values = Record<string, string | number> & { range?: ChartRange };

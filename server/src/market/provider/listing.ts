@@ -8,7 +8,7 @@ import { coinRow, globalRow, optionalTime, providerName } from './rows';
 
 /** The `poll` of a described provider. */
 export function createListing(
-  { description, clock, warn }: ProviderOptions,
+  { description, clock, report }: ProviderOptions,
   plan: Plan,
   caller: Caller,
 ): MarketSource['poll'] {
@@ -54,11 +54,9 @@ export function createListing(
       try {
         pages.push((await fetchCoins(request)).coins);
       } catch (error) {
-        if (!(error instanceof ProviderError)) throw error;
-        if (error instanceof WaitingError) continue;
+        report(error);
         // Each further page could cost a whole timeout, while the top page's prices wait.
-        warn(error.message);
-        break;
+        if (!(error instanceof WaitingError)) break;
       }
     }
     return { coins: pages.flat(), name: top.name };

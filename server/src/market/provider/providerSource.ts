@@ -96,7 +96,7 @@ export function createProviderSource(options: ProviderOptions): MarketSource {
       const [line, bars] = [valueOf(points)?.rows, valueOf(candles)?.rows];
       const failure = [points, candles].find((outcome) => outcome.status === 'rejected');
       if (!line && !bars) throw failure?.reason ?? new NotOfferedError('calls.points: not offered');
-      if (failure) options.warn(String(failure.reason));
+      if (failure) options.report(failure.reason);
 
       const isStampedByClose = description.calls.candles?.stampedBy === 'close';
       const shift = isStampedByClose ? usualStep((bars ?? []).map((bar) => bar.time)) : 0;
