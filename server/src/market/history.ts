@@ -16,7 +16,7 @@ import { floorTo } from './ranges';
 import { reportFailure } from './report';
 import { closesOf } from './series';
 import { createSingleFlight } from './singleFlight';
-import { NotOfferedError, type CloseStep, type CoinRef, type MarketSource } from './source';
+import { unlessNotOffered, type CloseStep, type CoinRef, type MarketSource } from './source';
 
 /** No coin was traded before. */
 const EARLIEST = Date.UTC(2009, 0);
@@ -35,19 +35,23 @@ const yearStart = (time: number) => Date.UTC(new Date(time).getUTCFullYear(), 0)
 /** Old closes and rates: fetched when first needed, and kept, since providers forget. */
 export function createHistory({ db, clock, log }: Services, source: MarketSource) {
   const once = createSingleFlight<boolean>();
+  // Not stored: a call that is missing today may be described, or offered, tomorrow.
+  const lackingUntil = new Map<string, number>();
 
   async function fetchMissing({ sourceId, name, step, fetch }: Series, from: number) {
     const now = clock.now();
+    if (now < (lackingUntil.get(name) ?? 0)) return true;
     const held = await readFetched(db, sourceId, name);
     const reachesBack = held !== undefined && held.since <= from;
     if (reachesBack && held.until >= floorTo(step, now)) return true;
     // The last entries are asked for again, as they may have been unfinished or late.
     const resume = held ? floorTo(step, held.until) - 2 * step : from;
     const start = step === HOUR ? from : reachesBack ? resume : Math.min(from, resume);
-    const since = await fetch(start).catch((error) => {
-      if (error instanceof NotOfferedError) return start;
-      throw error;
-    });
+    const since = await fetch(start).catch(unlessNotOffered);
+    if (since === undefined) {
+      lackingUntil.set(name, now + HOUR);
+      return true;
+    }
     const isJoined = held !== undefined && since <= held.until;
     await saveFetched(db, sourceId, name, {
       since: isJoined ? Math.min(since, held.since) : since,

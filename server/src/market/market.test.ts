@@ -157,8 +157,8 @@ test('history is fetched once, kept, and never mixed with another source', async
   const twenty = (each) => Promise.all(Array.from({ length: 20 }, () => body(each)));
   const [[closes], [rates]] = await Promise.all([twenty(path), twenty(ratesPath)]);
   expect(closes.closes[0]).toEqual(['2023-03-01T00:00:00.000Z', 40_000]);
-  expect(closes.closes.slice(-49).map(([time]) => time)).toEqual(
-    Array.from({ length: 49 }, (_, n) => isoTime(Date.parse('2026-03-08T12:00Z') + n * HOUR)),
+  expect(closes.closes.slice(-48).map(([time]) => time)).toEqual(
+    Array.from({ length: 48 }, (_, n) => isoTime(Date.parse('2026-03-08T13:00Z') + n * HOUR)),
   );
   expect(rates.rates).toHaveLength(1106);
   expect([asked('/closes'), asked('/rates/history')]).toEqual([2, 1]);
@@ -174,6 +174,18 @@ test('history is fetched once, kept, and never mixed with another source', async
   await poll();
   expect(await body('/coins')).toMatchObject({ coins: [], asOf: null });
   expect((await body(ratesPath)).rates).toEqual([]);
+});
+
+test('history that the provider lacked is fetched once it has it', async () => {
+  const { provider, body, asked, clock } = await start();
+  const path = '/rates/history?currency=GBP&from=2026-03-01';
+  provider.fail({ status: 404 }, /history/);
+  await body(path);
+  expect(await body(path)).toEqual({ rates: [['2026-03-10', 0.8]], isComplete: true });
+  expect(asked('/rates/history')).toBe(1);
+  provider.recover();
+  clock.advance(HOUR);
+  expect((await body(path)).rates).toHaveLength(10);
 });
 
 test('many phones cost one chart call, and the last chart outlives a failure', async () => {

@@ -65,7 +65,8 @@ export function createProviderSource(options: ProviderOptions): MarketSource {
       return { from, entries: (await caller.list('rateHistory', pastRateRow, values)).rows };
     },
 
-    async closes(coin, step, from) {
+    async closes(coin, step, wanted) {
+      const from = Math.max(wanted, closesStart());
       const since = async (start: number, reach: string) => {
         const values = { ...coinValues(coin), ...spanValues(start, clock.now()), reach };
         const call = step === 'day' ? 'closes' : 'hourlyCloses';
