@@ -1,4 +1,5 @@
 import { CHART_RANGES } from '@crypto-news/core/api/chart';
+import { coinSchema } from '@crypto-news/core/api/market';
 import { DAY, HOUR, isoTime } from '@crypto-news/core/time';
 import { hourlySince } from './historyQueries';
 import { mergeCoins } from './merge';
@@ -67,11 +68,11 @@ export async function checkProvider(
   let coin: CoinRef | undefined;
   await attempt('coins', async () => {
     const coins = mergeCoins([], (await round.coins()).coins, now);
-    coin = coins.find(({ id }) => id === 'bitcoin');
-    if (!coin)
+    const bitcoin = coins.find(({ id }) => id === 'bitcoin');
+    if (!bitcoin)
       print('  note: no coin has the id "bitcoin". Check "id" in the map, or add aliases.');
-    coin ??= coins[0];
-    return [`${coins.length} coins`, coin];
+    coin = bitcoin ?? coins[0];
+    return [`${coins.length} coins`, coinSchema.safeParse(coin).data];
   });
   await attempt('global', async () => {
     if (!round.global) throw new NotOfferedError('calls.global: not described');

@@ -27,6 +27,8 @@ interface Series {
   step: number;
   /** Fetches and stores all since a time, and returns where the answer really starts. */
   fetch(from: number): Promise<number>;
+  /** Whether our own polls have kept the series going since a time, which saves a call. */
+  isRecorded?(since: number): Promise<boolean>;
 }
 
 /** Whole years at a time, so that a slightly older trade does not cost another call. */
@@ -38,12 +40,13 @@ export function createHistory({ db, clock, log }: Services, source: MarketSource
   // Not stored: a call that is missing today may be described, or offered, tomorrow.
   const lackingUntil = new Map<string, number>();
 
-  async function fetchMissing({ sourceId, name, step, fetch }: Series, from: number) {
+  async function fetchMissing({ sourceId, name, step, fetch, isRecorded }: Series, from: number) {
     const now = clock.now();
     if (now < (lackingUntil.get(name) ?? 0)) return true;
     const held = await readFetched(db, sourceId, name);
     const reachesBack = held !== undefined && held.since <= from;
     if (reachesBack && held.until >= floorTo(step, now)) return true;
+    if (reachesBack && (await isRecorded?.(Math.max(from, floorTo(step, held.until))))) return true;
     // The last entries are asked for again, as they may have been unfinished or late.
     const resume = held ? floorTo(step, held.until) - 2 * step : from;
     const start = step === HOUR ? from : reachesBack ? resume : Math.min(from, resume);
@@ -83,7 +86,13 @@ export function createHistory({ db, clock, log }: Services, source: MarketSource
       await saveCloses(db, source.id, rows, 'provider');
       return from;
     }
-    return { sourceId: source.id, name: `${kind} ${coin.id}`, step, fetch };
+    async function isRecorded(since: number) {
+      const now = clock.now();
+      const closes = await readCloses(db, source.id, coin.id, since, now);
+      const times = [since, ...closes.map(([time]) => Date.parse(time)), now];
+      return times.every((time, index) => time - (times[index - 1] ?? time) <= step + HOUR);
+    }
+    return { sourceId: source.id, name: `${kind} ${coin.id}`, step, fetch, isRecorded };
   }
 
   function rateSeries(currency: string): Series {

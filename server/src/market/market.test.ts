@@ -188,6 +188,18 @@ test('history that the provider lacked is fetched once it has it', async () => {
   expect((await body(path)).rates).toHaveLength(10);
 });
 
+test('closes that polls have recorded cost no call, and a gap does', async () => {
+  const { body, asked, poll } = await start('2026-03-10T22:59:00Z');
+  const path = '/coins/bitcoin/closes?from=2026-03-01';
+  await body(path);
+  for (let hour = 0; hour < 3; hour++) await poll(HOUR);
+  expect((await body(path)).closes.at(-1)).toEqual(['2026-03-11T01:00:00.000Z', 50_000]);
+  expect(asked('/closes')).toBe(2);
+  await poll(5 * HOUR);
+  await body(path);
+  expect(asked('/closes')).toBe(3);
+});
+
 test('many phones cost one chart call, and the last chart outlives a failure', async () => {
   const { server, provider, body, asked, clock } = await start();
   const path = '/coins/ethereum/chart?range=7d';

@@ -35,7 +35,8 @@ const template = (...names: string[]) =>
       }
     });
 
-const count = z.int().positive();
+const atLeast = (least: number) => z.coerce.number('must be a whole number').int().min(least);
+const count = atLeast(1);
 const single = { map: expression.optional() };
 const list = { ...single, rows: expression.optional() };
 const listCall = (...names: string[]) => z.strictObject({ url: template(...names), ...list });
@@ -71,8 +72,8 @@ const descriptionSchema = z.strictObject({
   ...access,
   limits: z
     .strictObject({
-      perMinute: z.int().min(2).optional(),
-      perMonth: z.int().min(1000).optional(),
+      perMinute: atLeast(2).optional(),
+      perMonth: atLeast(1000).optional(),
       historyDays: count.optional(),
     })
     .default({}),
@@ -120,7 +121,7 @@ export const describeIssues = ({ issues }: z.ZodError) =>
 
 export function parseDescription(input: unknown): Description {
   const result = descriptionSchema.safeParse(input, {
-    error: (issue) => (issue.input === undefined ? 'is missing' : undefined),
+    error: (issue) => (issue.input == null ? 'is missing' : undefined),
   });
   if (!result.success) throw new Error(describeIssues(result.error).join('; '));
   return result.data;
@@ -130,7 +131,7 @@ export function parseDescription(input: unknown): Description {
 export function readDescription(file: string): Description {
   try {
     const text = decodeBuffer(readFileSync(file), { defaultEncoding: 'utf-8' });
-    return parseDescription(parse(text, { merge: true }));
+    return parseDescription(parse(text, { merge: true }) ?? {});
   } catch (error) {
     throw new StartError(`MARKET_CONFIG (${file}): ${messageOf(error)}`, { cause: error });
   }
