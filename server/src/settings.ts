@@ -38,6 +38,8 @@ const environmentSchema = z.object({
   MARKET_URL: webAddress.optional(),
   MARKET_CONFIG: z.string().optional(),
   MARKET_KEY: z.string().optional(),
+  MARKET_RATES_URL: webAddress.optional(),
+  MARKET_RATES_KEY: z.string().optional(),
   MARKET_POLL_SECONDS: wholeNumber(1, 86_400).optional(),
   SOURCES_FILE: z.string().optional(),
   ADMIN_TOKEN: z.string().optional(),

@@ -1,9 +1,17 @@
 import { registerDevices } from './accounts/devices';
+import { registerAlerts } from './alerts/registerAlerts';
+import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
+import { registerMarket } from './market/registerMarket';
+import { registerPush } from './push/registerPush';
 import type { Services } from './services';
 
 /** Registers each subject's routes and jobs, and hands it the other subjects that it needs. */
 export async function registerSubjects(http: Http, services: Services) {
   registerDevices(http, services);
-  return {};
+  const market = await registerMarket(http, services);
+  const billing = registerBilling(http, services);
+  const push = registerPush(http, services);
+  const alerts = registerAlerts(http, services, { market, billing, push });
+  return { market, billing, push, alerts };
 }
