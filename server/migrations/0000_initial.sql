@@ -12,5 +12,131 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "alert_edits" (
+	"owner_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"edit_id" uuid NOT NULL,
+	CONSTRAINT "alert_edits_owner_id_alert_id_edit_id_pk" PRIMARY KEY("owner_id","alert_id","edit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_series" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "alert_series_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"coin_id" text,
+	"currency" text NOT NULL,
+	CONSTRAINT "alert_series_key" UNIQUE NULLS NOT DISTINCT("coin_id","type","currency")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_source" (
+	"source_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"edit_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"coin_id" text,
+	"currency" text NOT NULL,
+	"lower" numeric,
+	"upper" numeric,
+	"repeat" text NOT NULL,
+	"state" text NOT NULL,
+	"is_paused_by_limit" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_triggered_at" timestamp (3) with time zone,
+	"series_id" integer,
+	"side" text,
+	"side_as_of" timestamp (3) with time zone,
+	"quiet_from" numeric GENERATED ALWAYS AS (case when state <> 'active' then null when side = 'inside' then lower when side = 'above' then upper end) STORED,
+	"quiet_to" numeric GENERATED ALWAYS AS (case when state <> 'active' then null when side = 'inside' then upper when side = 'below' then lower when side is null then 0 end) STORED,
+	CONSTRAINT "alerts_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_alerts" (
+	"owner_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "deleted_alerts_owner_id_alert_id_pk" PRIMARY KEY("owner_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"id" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"is_trial" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"stands_until" timestamp (3) with time zone NOT NULL,
+	"was_standing" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "purchases_store_id_pk" PRIMARY KEY("store","id")
+);
+--> statement-breakpoint
+CREATE TABLE "market_closes" (
+	"source_id" text NOT NULL,
+	"coin_id" text NOT NULL,
+	"closed_at" timestamp (3) with time zone NOT NULL,
+	"price" double precision NOT NULL,
+	"is_daily" boolean NOT NULL,
+	CONSTRAINT "market_closes_source_id_coin_id_closed_at_pk" PRIMARY KEY("source_id","coin_id","closed_at")
+);
+--> statement-breakpoint
+CREATE TABLE "market_fetches" (
+	"source_id" text NOT NULL,
+	"series" text NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "market_fetches_source_id_series_pk" PRIMARY KEY("source_id","series")
+);
+--> statement-breakpoint
+CREATE TABLE "market_rates" (
+	"source_id" text NOT NULL,
+	"currency" text NOT NULL,
+	"day" date NOT NULL,
+	"per_usd" double precision NOT NULL,
+	CONSTRAINT "market_rates_source_id_currency_day_pk" PRIMARY KEY("source_id","currency","day")
+);
+--> statement-breakpoint
+CREATE TABLE "market_shares" (
+	"name" text PRIMARY KEY NOT NULL,
+	"minute" bigint NOT NULL,
+	"in_minute" integer NOT NULL,
+	"day" integer NOT NULL,
+	"in_day" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "market_snapshots" (
+	"source_id" text PRIMARY KEY NOT NULL,
+	"as_of" timestamp (3) with time zone NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"position" bigserial PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"owner_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"facts" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "tokens_owner_id_index" ON "tokens" USING btree ("owner_id");
+ALTER TABLE "alert_edits" ADD CONSTRAINT "alert_edits_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_alerts" ADD CONSTRAINT "deleted_alerts_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "tokens_owner_id_index" ON "tokens" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "alerts_quiet_from" ON "alerts" USING btree ("series_id","quiet_from") WHERE "alerts"."quiet_from" is not null;--> statement-breakpoint
+CREATE INDEX "alerts_quiet_to" ON "alerts" USING btree ("series_id","quiet_to") WHERE "alerts"."quiet_to" is not null;--> statement-breakpoint
+CREATE INDEX "purchases_owner_id_index" ON "purchases" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "market_closes_hourly" ON "market_closes" USING btree ("closed_at") WHERE not is_daily;--> statement-breakpoint
+CREATE INDEX "notifications_owner_id_position_index" ON "notifications" USING btree ("owner_id","position");--> statement-breakpoint
+CREATE INDEX "push_tokens_owner_id_index" ON "push_tokens" USING btree ("owner_id");
