@@ -1,4 +1,5 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { test } from './support/withProvider';
 
 const card = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const bound = (page: Page, name: string) => page.getByRole('textbox', { name });

@@ -1,4 +1,5 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { test } from './support/withProvider';
 
 const row = (page: Page, coinId: string) => page.getByTestId(`coin-${coinId}`);
 

@@ -1,7 +1,7 @@
 import { SECOND } from '@crypto-news/core/time';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -20,7 +20,7 @@ export async function createHttp(settings: Settings, log: FastifyBaseLogger) {
   const http = Fastify({
     loggerInstance: log,
     // Addresses hold search words and sign-in codes.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     // Requests log nothing of their own, so they need no logger of their own.
     childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUST_PROXY ?? false,
