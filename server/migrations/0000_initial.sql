@@ -112,6 +112,25 @@ CREATE TABLE "market_snapshots" (
 	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source_id" text NOT NULL,
+	"source_name" text NOT NULL,
+	"title" text NOT NULL,
+	"excerpt" text NOT NULL,
+	"url" text NOT NULL,
+	"image_url" text,
+	"language" text NOT NULL,
+	"category_ids" text[] DEFAULT '{}' NOT NULL,
+	"coin_ids" text[] DEFAULT '{}' NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"collected_at" timestamp (3) with time zone NOT NULL,
+	"reaction_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"important" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"position" bigserial PRIMARY KEY NOT NULL,
 	"id" uuid NOT NULL,
@@ -138,5 +157,10 @@ CREATE INDEX "alerts_quiet_from" ON "alerts" USING btree ("series_id","quiet_fro
 CREATE INDEX "alerts_quiet_to" ON "alerts" USING btree ("series_id","quiet_to") WHERE "alerts"."quiet_to" is not null;--> statement-breakpoint
 CREATE INDEX "purchases_owner_id_index" ON "purchases" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "market_closes_hourly" ON "market_closes" USING btree ("closed_at") WHERE not is_daily;--> statement-breakpoint
+CREATE INDEX "articles_newest" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_newest_in_language" ON "articles" USING btree ("language","published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_categories" ON "articles" USING gin ("category_ids");--> statement-breakpoint
+CREATE INDEX "articles_coins" ON "articles" USING gin ("coin_ids");--> statement-breakpoint
+CREATE INDEX "articles_samples" ON "articles" USING btree ("is_sample");--> statement-breakpoint
 CREATE INDEX "notifications_owner_id_position_index" ON "notifications" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "push_tokens_owner_id_index" ON "push_tokens" USING btree ("owner_id");
