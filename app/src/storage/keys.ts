@@ -38,6 +38,8 @@ export type DeviceName =
 export type CacheName =
   | 'market' // the coin list, global figures and today's rates
   | 'closes' // past prices, by coin
+  | 'charts' // by source, coin and range
+  | 'exchanges' // by source and coin
   | 'feed' // the first articles of each feed
   | 'ad-catalog';
 

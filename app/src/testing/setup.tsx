@@ -71,6 +71,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   };
 });
 
+jest.mock('@shopify/react-native-skia', () => ({ Canvas: 'SkiaCanvas', Path: 'SkiaPath' }));
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
