@@ -12,6 +12,77 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "ad_campaigns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"sponsor" text NOT NULL,
+	"state" text DEFAULT 'draft' NOT NULL,
+	"is_financial" boolean DEFAULT false NOT NULL,
+	"category_ids" text[] DEFAULT '{}' NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"priority" integer DEFAULT 1 NOT NULL,
+	"weight" integer DEFAULT 1 NOT NULL,
+	"daily_cap" integer,
+	"total_cap" integer,
+	"goal_views" integer,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ad_complaints" (
+	"ad_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"count" integer DEFAULT 0 NOT NULL,
+	"last_day" date NOT NULL,
+	CONSTRAINT "ad_complaints_ad_id_reason_pk" PRIMARY KEY("ad_id","reason")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_images" (
+	"id" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ad_placements" (
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"day" date NOT NULL,
+	CONSTRAINT "ad_placements_id_type_pk" PRIMARY KEY("id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_refusals" (
+	"day" date NOT NULL,
+	"reason" text NOT NULL,
+	"count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "ad_refusals_day_reason_pk" PRIMARY KEY("day","reason")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_totals" (
+	"day" date NOT NULL,
+	"ad_id" uuid NOT NULL,
+	"served" integer DEFAULT 0 NOT NULL,
+	"viewable" integer DEFAULT 0 NOT NULL,
+	"clicks" integer DEFAULT 0 NOT NULL,
+	"hides" integer DEFAULT 0 NOT NULL,
+	"unhides" integer DEFAULT 0 NOT NULL,
+	"reports" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "ad_totals_ad_id_day_pk" PRIMARY KEY("ad_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "ads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"state" text DEFAULT 'active' NOT NULL,
+	"language" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"button" text NOT NULL,
+	"link" text NOT NULL,
+	"risk_warning" text,
+	"image_id" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alert_edits" (
 	"owner_id" uuid NOT NULL,
 	"alert_id" uuid NOT NULL,
@@ -146,6 +217,10 @@ CREATE TABLE "push_tokens" (
 );
 --> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_complaints" ADD CONSTRAINT "ad_complaints_ad_id_ads_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_totals" ADD CONSTRAINT "ad_totals_ad_id_ads_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ads" ADD CONSTRAINT "ads_campaign_id_ad_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."ad_campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ads" ADD CONSTRAINT "ads_image_id_ad_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."ad_images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_edits" ADD CONSTRAINT "alert_edits_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_alerts" ADD CONSTRAINT "deleted_alerts_owner_id_owners_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."owners"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
