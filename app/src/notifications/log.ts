@@ -41,6 +41,12 @@ function isWanted({ kind }: Notification): boolean {
   return kind === 'alert' ? pushAlerts : pushMarketEvents;
 }
 
+/** The server sends every story to everyone, since only the phone knows its reader's languages. */
+function isReadable(notification: Notification): boolean {
+  if (notification.kind === 'alert' || notification.event.type === 'move') return true;
+  return usePreferences.getState().languages.includes(notification.event.language);
+}
+
 const enqueue = createQueue();
 /** Keeps a full disk, which stops the log, from announcing the same ones at every fetch. */
 const announced = new Set<string>();
@@ -54,7 +60,7 @@ export function receive(
   return enqueue(async () => {
     await file.load();
     const entries = file.store.getState().content;
-    const fresh = withNew(entries, notifications)
+    const fresh = withNew(entries, notifications.filter(isReadable))
       .filter((entry) => !entries.includes(entry))
       .map(({ notification }) => notification);
     if (fresh.length === 0) return;
