@@ -1,0 +1,5 @@
+import { localSlot } from './localSlot';
+import type { AdSlot } from './slotTypes';
+
+/** The one place that chooses where this build's ads come from. */
+export const adSlot: AdSlot = localSlot;
