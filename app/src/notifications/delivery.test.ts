@@ -48,6 +48,7 @@ test('with alerts switched off a crossing is only logged, and events still come'
   await setPreferences({ pushAlerts: false });
   const events = [
     { type: 'article', title: 'Exchange halts', articleId: 'a1', language: 'en' },
+    { type: 'article', title: 'Not a chosen language', articleId: 'a2', language: 'de' },
     { type: 'move', change1h: -6.5, price: 50_000 },
   ].map((event) => crossing({ kind: 'marketEvent', alertId: null, event }));
   server.notifications = [crossing(), ...events];

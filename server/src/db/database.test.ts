@@ -18,6 +18,17 @@ test('a second server on the same folder is refused, until the first closes', as
   await (await openDatabase({ DATA_DIR }, log)).close();
 });
 
+test('the embedded database syncs each commit', async () => {
+  const DATA_DIR = await makeDataFolder();
+  onTestFinished(() => removeFolder(DATA_DIR));
+  const { db, close } = await openDatabase({ DATA_DIR }, log);
+  const { rows } = await db.execute(
+    "select setting from pg_settings where name in ('fsync', 'synchronous_commit', 'wal_sync_method') order by name",
+  );
+  await close();
+  expect(rows.map(({ setting }) => setting)).toEqual(['on', 'on', 'fsync']);
+});
+
 describe.skipIf(!hasPostgres)('two processes on one PostgreSQL', () => {
   let postgres;
   beforeAll(async () => {
