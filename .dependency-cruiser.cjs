@@ -20,6 +20,21 @@ module.exports = {
     forbid('app-not-server', 'They share only core.', { path: '^app/' }, { path: '^server/' }),
     forbid('server-not-app', 'They share only core.', { path: '^server/' }, { path: '^app/' }),
     forbid(
+      'ads-know-no-finances',
+      'Holdings, trades, alerts and pins are never inputs to an ad, by any chain of imports.',
+      { path: '^(core|app)/src/ads/', pathNot: TESTS },
+      {
+        path: '^(core/src|app/src/(state|screens|api))/(portfolio|alerts|pins)',
+        reachable: true,
+      },
+    ),
+    forbid(
+      'feed-knows-only-the-slot',
+      'The source of ads can change without a change to any screen.',
+      { path: '^app/', pathNot: `^app/src/ads/|${TESTS}` },
+      { path: '^app/src/ads/house/' },
+    ),
+    forbid(
       'no-test-code-in-source',
       'Test helpers do not ship.',
       { path: '^(core|app|server)/src/', pathNot: TESTS },

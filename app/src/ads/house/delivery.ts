@@ -26,7 +26,9 @@ export function createDelivery() {
   const awaitingView = () =>
     exposure.inView
       .flatMap((key) => placements.peek(key) ?? [])
-      .filter(({ counted, isHidden }) => counted.has('served') && !counted.has('viewable') && !isHidden);
+      .filter(
+        ({ counted, isHidden }) => counted.has('served') && !counted.has('viewable') && !isHidden,
+      );
 
   const setTimed = createViewTimers((id) => {
     const placement = awaitingView().find((waiting) => waiting.id === id);
