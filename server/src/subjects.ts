@@ -1,4 +1,5 @@
 import { registerDevices } from './accounts/devices';
+import { registerAdmin } from './admin/registerAdmin';
 import { registerAlerts } from './alerts/registerAlerts';
 import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
@@ -9,9 +10,10 @@ import type { Services } from './services';
 /** Registers each subject's routes and jobs, and hands it the other subjects that it needs. */
 export async function registerSubjects(http: Http, services: Services) {
   registerDevices(http, services);
+  const admin = registerAdmin(http, services);
   const market = await registerMarket(http, services);
   const billing = registerBilling(http, services);
   const push = registerPush(http, services);
   const alerts = registerAlerts(http, services, { market, billing, push });
-  return { market, billing, push, alerts };
+  return { admin, market, billing, push, alerts };
 }

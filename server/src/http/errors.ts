@@ -28,7 +28,7 @@ export function tooSoon(waitMs: number): ApiError {
   return new ApiError(429, 'too-many-requests', message, { retryAfterSeconds });
 }
 
-function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+export function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, validationContext = 'body' } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
