@@ -21,6 +21,8 @@ export type SendPage = (reply: FastifyReply, title: string, content: ComponentCh
 export interface Admin {
   /** Adds a tab. Routes given to `staff` take their whole path, and let in only staff. */
   addSection(section: Section, addRoutes: (staff: Http, sendPage: SendPage) => unknown): void;
+  /** Adds routes under `/admin/api`, which have no tab. */
+  addApi(addRoutes: (staff: Http) => unknown): void;
 }
 
 const OWN = ["'self'"];
@@ -120,5 +122,6 @@ export function registerAdmin(http: Http, services: Services): Admin {
       sections.push(section);
       addScope(section, addRoutes);
     },
+    addApi: (addRoutes) => addScope({ title: 'API', path: '/admin/api' }, addRoutes),
   };
 }
