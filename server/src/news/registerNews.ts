@@ -8,9 +8,11 @@ import { notFound } from '../http/errors';
 import type { Http } from '../http/http';
 import type { Services } from '../services';
 import { findArticle, readArticles } from './articlesQueries';
+import { settleSamples } from './sampleArticles';
 
 export async function registerNews(http: Http, services: Services) {
   const { db } = services;
+  await settleSamples(services);
 
   http.get(
     '/articles',
