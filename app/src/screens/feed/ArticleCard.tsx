@@ -1,0 +1,92 @@
+import type { Article } from '@crypto-news/core/api/articles';
+import { useNavigation } from '@react-navigation/native';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Smile from 'lucide-react-native/icons/smile';
+import Zap from 'lucide-react-native/icons/zap';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { queryClient } from '../../api/queryClient';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { formatAge } from '../../i18n/dates';
+import { useLanguage } from '../../i18n/language';
+import { clock } from '../../platform/clock';
+import { space } from '../../theme/metrics';
+import { Thumbnail } from './Thumbnail';
+
+export const ArticleCard = memo(function ArticleCard({ article }: { article: Article }) {
+  const { t } = useTranslation('feed');
+  const navigation = useNavigation();
+  const { id, title, sourceName, important, isSample } = article;
+  const age = formatAge(article.publishedAt, useLanguage(), clock.now());
+  const reactions = Object.values(article.reactionCounts).reduce((sum, count) => sum + count, 0);
+  const spoken = [
+    important && t('important'),
+    title,
+    sourceName,
+    age,
+    isSample && t('sample'),
+    t('reactions', { number: reactions }),
+  ];
+
+  function open() {
+    // The Article screen then opens at once, and offline too.
+    queryClient.setQueryData(['article', id], (held?: Article) => (held ? undefined : article), {
+      updatedAt: 0,
+    });
+    navigation.navigate('Article', { articleId: id });
+  }
+
+  return (
+    <Card
+      testID="article-card"
+      aria-label={spoken.filter(Boolean).join('. ')}
+      stripe={important ? 'link' : undefined}
+      onPress={open}
+      style={styles.card}
+    >
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="label" tone="muted" isContent numberOfLines={1}>
+            {sourceName}
+          </Text>
+          <Text variant="strong" isContent>
+            {title}
+          </Text>
+        </View>
+        <Thumbnail article={article} />
+      </View>
+      <View style={styles.facts}>
+        {important && <Badge tone="link" icon={Zap} label={t('important')} />}
+        {isSample && <Badge icon={FlaskConical} label={t('sample')} />}
+        <Text variant="caption" style={styles.age}>
+          {age}
+        </Text>
+        <View style={styles.count}>
+          <Icon icon={Smile} size={14} />
+          <Text variant="numberSmall" tone="muted">
+            {reactions}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  top: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, gap: space.xs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  age: { flexGrow: 1, flexShrink: 1 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});
