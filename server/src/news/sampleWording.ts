@@ -20,7 +20,7 @@ export const SAMPLE_TOPICS: { categoryId: CategoryId; title: Wording }[] = [
     title: {
       en: 'Five habits that keep your {coin} wallet safe',
       ru: 'Пять привычек, которые защитят ваш кошелёк {coin}',
-      de: 'Fünf Gewohnheiten, die Ihre Wallet für {coin} schützen',
+      de: 'Fünf Gewohnheiten, die deine Wallet für {coin} schützen',
       es: 'Cinco hábitos que protegen tu cartera de {coin}',
       ar: 'خمس عادات تحمي محفظة {coin} الخاصة بك',
     },
@@ -70,7 +70,7 @@ export const SAMPLE_TOPICS: { categoryId: CategoryId; title: Wording }[] = [
     title: {
       en: 'Paying for an NFT with {coin}: what you own afterwards',
       ru: 'Покупка NFT за {coin}: чем вы владеете на самом деле',
-      de: 'Ein NFT mit {coin} bezahlen: Was Ihnen danach gehört',
+      de: 'Ein NFT mit {coin} bezahlen: Was dir danach gehört',
       es: 'Pagar un NFT con {coin}: qué es tuyo después',
       ar: 'شراء رمز غير قابل للاستبدال بعملة {coin}: ماذا تملك بعد ذلك؟',
     },
@@ -80,7 +80,7 @@ export const SAMPLE_TOPICS: { categoryId: CategoryId; title: Wording }[] = [
     title: {
       en: 'How to read a {coin} candle chart',
       ru: 'Как читать свечной график {coin}',
-      de: 'So lesen Sie den Kerzenchart von {coin}',
+      de: 'So liest du den Kerzenchart von {coin}',
       es: 'Cómo leer un gráfico de velas de {coin}',
       ar: 'كيف تقرأ مخطط الشموع لعملة {coin}',
     },
@@ -90,7 +90,7 @@ export const SAMPLE_TOPICS: { categoryId: CategoryId; title: Wording }[] = [
     title: {
       en: 'How to spot a fake {coin} giveaway',
       ru: 'Как распознать фальшивую раздачу {coin}',
-      de: 'So erkennen Sie falsche Gewinnspiele mit {coin}',
+      de: 'So erkennst du falsche Gewinnspiele mit {coin}',
       es: 'Cómo detectar un falso sorteo de {coin}',
       ar: 'كيف تكتشف عروض توزيع {coin} المزيفة',
     },
@@ -100,7 +100,7 @@ export const SAMPLE_TOPICS: { categoryId: CategoryId; title: Wording }[] = [
     title: {
       en: 'Which records to keep for tax when you sell {coin}',
       ru: 'Какие записи сохранить для налоговой при продаже {coin}',
-      de: 'Welche Belege Sie beim Verkauf von {coin} für die Steuer brauchen',
+      de: 'Welche Belege du beim Verkauf von {coin} für die Steuer brauchst',
       es: 'Qué registros guardar para los impuestos al vender {coin}',
       ar: 'ما السجلات التي تحتفظ بها للضرائب عند بيع {coin}',
     },

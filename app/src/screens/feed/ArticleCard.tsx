@@ -1,7 +1,7 @@
 import type { Article } from '@crypto-news/core/api/articles';
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Smile from 'lucide-react-native/icons/smile';
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
