@@ -1,5 +1,6 @@
 import { registerDevices } from './accounts/devices';
 import { registerAdmin } from './admin/registerAdmin';
+import { registerAds } from './ads/registerAds';
 import { registerAlerts } from './alerts/registerAlerts';
 import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
@@ -15,5 +16,6 @@ export async function registerSubjects(http: Http, services: Services) {
   const billing = registerBilling(http, services);
   const push = registerPush(http, services);
   const alerts = registerAlerts(http, services, { market, billing, push });
-  return { admin, market, billing, push, alerts };
+  const ads = await registerAds(http, services, { admin });
+  return { admin, ads, market, billing, push, alerts };
 }

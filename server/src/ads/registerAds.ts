@@ -4,7 +4,7 @@ import { HOUR, MINUTE, SECOND } from '@crypto-news/core/time';
 import { z } from 'zod';
 import { requireOwner } from '../accounts/guards';
 import { limitPerOwner } from '../accounts/limitPerOwner';
-import { requireStaff } from '../admin/guard';
+import type { Admin } from '../admin/registerAdmin';
 import type { Http } from '../http/http';
 import type { Services } from '../services';
 import { createCatalog } from './catalog';
@@ -17,7 +17,7 @@ const PACING_PAUSE = 2 * SECOND;
 const BATCH_LIMIT_BYTES = 256 * 1024;
 const BATCHES_PER_MINUTE = 600;
 
-export async function registerAds(http: Http, services: Services) {
+export async function registerAds(http: Http, services: Services, { admin }: { admin: Admin }) {
   const { db, clock, jobs } = services;
   await addHouseCampaigns(db);
   const catalog = await createCatalog(services);
@@ -47,10 +47,12 @@ export async function registerAds(http: Http, services: Services) {
     ({ owner, body }) => takeEvents(owner.id, body.events),
   );
 
-  http.get(
-    '/admin/api/ads/report',
-    { onRequest: requireStaff(services), schema: { querystring: reportQuerySchema } },
-    ({ query }) => queryReport(db, query),
+  admin.addApi((staff) =>
+    staff.get(
+      '/admin/api/ads/report',
+      { schema: { querystring: reportQuerySchema } },
+      ({ query }) => queryReport(db, query),
+    ),
   );
 
   jobs.every('ad-pacing', PACING_PAUSE, catalog.pace);
