@@ -5,6 +5,7 @@ import { registerAlerts } from './alerts/registerAlerts';
 import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
 import { registerMarket } from './market/registerMarket';
+import { registerNews } from './news/registerNews';
 import { registerPush } from './push/registerPush';
 import type { Services } from './services';
 
@@ -13,6 +14,7 @@ export async function registerSubjects(http: Http, services: Services) {
   registerDevices(http, services);
   const admin = registerAdmin(http, services);
   const market = await registerMarket(http, services);
+  await registerNews(http, services);
   const billing = registerBilling(http, services);
   const push = registerPush(http, services);
   const alerts = registerAlerts(http, services, { market, billing, push });
