@@ -6,6 +6,7 @@ import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
 import { registerMarket } from './market/registerMarket';
 import { registerNews } from './news/registerNews';
+import { registerSearch } from './news/searchRoutes';
 import { registerPush } from './push/registerPush';
 import type { Services } from './services';
 
@@ -19,5 +20,6 @@ export async function registerSubjects(http: Http, services: Services) {
   const push = registerPush(http, services);
   const alerts = registerAlerts(http, services, { market, billing, push });
   const ads = await registerAds(http, services, { admin });
+  registerSearch(http, services);
   return { admin, ads, market, billing, push, alerts };
 }

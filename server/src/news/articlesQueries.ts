@@ -5,6 +5,7 @@ import {
   arrayOverlaps,
   desc,
   eq,
+  getTableColumns,
   inArray,
   notInArray,
   sql,
@@ -15,7 +16,9 @@ import type { Database } from '../db/database';
 import { invalidField } from '../http/errors';
 import { articles, type ArticleRow } from './tables';
 
-const toArticle = (row: ArticleRow): Article => ({
+const { words: _words, ...columns } = getTableColumns(articles);
+
+const toArticle = (row: Omit<ArticleRow, 'words'>): Article => ({
   id: row.id,
   sourceId: row.sourceId,
   sourceName: row.sourceName,
@@ -53,7 +56,7 @@ export async function readArticles(
   also?: SQL,
 ): Promise<ArticlePage> {
   const rows = await db
-    .select()
+    .select(columns)
     .from(articles)
     .where(
       and(

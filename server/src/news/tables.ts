@@ -2,6 +2,7 @@ import { CATEGORY_IDS } from '@crypto-news/core/api/articles';
 import { LANGUAGES } from '@crypto-news/core/api/common';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns';
+import { searchWords } from './searchWords';
 
 export const articles = pgTable(
   'articles',
@@ -23,12 +24,14 @@ export const articles = pgTable(
     commentCount: integer().notNull().default(0),
     important: boolean().notNull().default(false),
     isSample: boolean().notNull().default(false),
+    words: searchWords(),
   },
   (table) => [
     index('articles_newest').on(table.publishedAt, table.id),
     index('articles_newest_in_language').on(table.language, table.publishedAt, table.id),
     index('articles_categories').using('gin', table.categoryIds),
     index('articles_coins').using('gin', table.coinIds),
+    index('articles_words').using('gin', table.words),
     index('articles_samples').on(table.isSample),
   ],
 );
