@@ -199,7 +199,8 @@ CREATE TABLE "articles" (
 	"reaction_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"comment_count" integer DEFAULT 0 NOT NULL,
 	"important" boolean DEFAULT false NOT NULL,
-	"is_sample" boolean DEFAULT false NOT NULL
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"words" "tsvector" GENERATED ALWAYS AS (strip(to_tsvector(case "language" when 'en' then 'english'::regconfig when 'ru' then 'russian'::regconfig when 'de' then 'german'::regconfig when 'es' then 'spanish'::regconfig when 'ar' then 'arabic'::regconfig end, regexp_replace(regexp_replace(regexp_replace(regexp_replace("title" || ' ' || "excerpt", '[[:punct:]\u00A0-\u00BF\u060C\u061B\u061F\u2000-\u206F]', ' ', 'g'), '[\u064B-\u0652\u0640]', '', 'g'), '[أإآ]', 'ا', 'g'), '(^|\s)(?:[وف]?(?:[بك]?ال|لل))(?=\S\S)', ' ', 'g')))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -236,6 +237,7 @@ CREATE INDEX "articles_newest" ON "articles" USING btree ("published_at","id");-
 CREATE INDEX "articles_newest_in_language" ON "articles" USING btree ("language","published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_categories" ON "articles" USING gin ("category_ids");--> statement-breakpoint
 CREATE INDEX "articles_coins" ON "articles" USING gin ("coin_ids");--> statement-breakpoint
+CREATE INDEX "articles_words" ON "articles" USING gin ("words");--> statement-breakpoint
 CREATE INDEX "articles_samples" ON "articles" USING btree ("is_sample");--> statement-breakpoint
 CREATE INDEX "notifications_owner_id_position_index" ON "notifications" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "push_tokens_owner_id_index" ON "push_tokens" USING btree ("owner_id");
