@@ -74,8 +74,10 @@ export const tickSchema = z.object({
   coins: z.array(z.tuple([z.string(), figure, figure, figure, figure, figure, figure])),
   /** Coins that this update left out, each with the time of its figures. The rest are as of now. */
   stale: z.array(z.object({ asOf: timeSchema, ids: z.array(z.string()) })),
+  /** Id and new rank. Among thousands of coins some swap places at nearly every update. */
+  ranks: z.array(z.tuple([z.string(), z.int()])).optional(),
   global: marketGlobalSchema,
-  /** Coins, their order or the rates changed, which a tick does not carry. */
+  /** The coins listed, their names or the rates changed, which a tick does not carry. */
   hasListChanged: z.boolean(),
 });
 export type Tick = z.infer<typeof tickSchema>;

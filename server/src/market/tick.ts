@@ -13,11 +13,12 @@ const figuresOf = (coin: Coin): Tick['coins'][number] => [
 ];
 
 const isListedAlike = (coin: Coin, before: Coin | undefined) =>
-  coin.rank === before?.rank && coin.name === before.name && coin.symbol === before.symbol;
+  coin.name === before?.name && coin.symbol === before.symbol;
 
 /** What an app that holds `before` needs in order to hold `after`. */
 export function tickBetween(before: MarketSnapshot, after: MarketSnapshot, asOf: string): Tick {
   const coins: Tick['coins'] = [];
+  const ranks: Tick['ranks'] = [];
   const stale = new Map<string, string[]>();
   let hasListChanged =
     before.coins.size !== after.coins.size ||
@@ -28,6 +29,7 @@ export function tickBetween(before: MarketSnapshot, after: MarketSnapshot, asOf:
     const old = before.coins.get(coin.id);
     const [figures, oldFigures] = [figuresOf(coin), old && figuresOf(old)];
     if (oldFigures?.some((figure, index) => figure !== figures[index])) coins.push(figures);
+    if (old && old.rank !== coin.rank) ranks.push([coin.id, coin.rank]);
     hasListChanged ||= !isListedAlike(coin, old);
     if (coin.asOf === asOf) continue;
     const ids = stale.get(coin.asOf) ?? [];
@@ -41,6 +43,7 @@ export function tickBetween(before: MarketSnapshot, after: MarketSnapshot, asOf:
     asOf,
     previousAsOf: before.asOf,
     coins,
+    ranks,
     stale: [...stale].map(([time, ids]) => ({ asOf: time, ids })),
     global: after.global,
     hasListChanged,

@@ -1,9 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Coins from 'lucide-react-native/icons/coins';
-import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import TextQuote from 'lucide-react-native/icons/text-quote';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -15,9 +12,6 @@ export const BENEFIT_ICONS = {
   alerts: Bell,
   portfolios: Coins,
   ads: MegaphoneOff,
-  offline: Download,
-  summaries: TextQuote,
-  lock: Lock,
 };
 export type Benefit = keyof typeof BENEFIT_ICONS;
 

@@ -23,9 +23,6 @@ const REASONS = {
   portfolios: 'portfolios',
   coins: 'portfolios',
   ads: 'ads',
-  offline: 'offline',
-  summaries: 'summaries',
-  lock: 'lock',
 } satisfies Record<string, Benefit>;
 
 const isReason = (reason = ''): reason is keyof typeof REASONS =>

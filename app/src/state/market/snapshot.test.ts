@@ -45,6 +45,12 @@ test('a tick replaces only the coins that changed', () => {
   expect(next.listed).toBe(held.listed);
 });
 
+test('coins that swap places are reordered by the tick alone', () => {
+  const next = withTick(held, tick({ ranks: [['a', 2]] }));
+  expect(next.listed.map(({ id, rank }) => `${rank}${id}`)).toEqual(['1b', '2a']);
+  expect([...next.coins.values()].map(({ price }) => price)).toEqual([2, 5]);
+});
+
 test('a coin left out of an update keeps its price and time, until it is back', () => {
   const next = withTick(held, tick({ stale: [{ asOf: at(0), ids: ['b'] }] }));
   expect(next.coins.get('b')).toMatchObject({ price: 2, asOf: at(0) });

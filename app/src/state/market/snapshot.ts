@@ -1,11 +1,11 @@
 import type { Coin, CoinList, MarketGlobal, Rates, Tick } from '@crypto-news/core/api/market';
 
-/** What a tick never changes. */
+/** What a tick changes only when coins swap places. */
 export type ListedCoin = Pick<Coin, 'id' | 'symbol' | 'name' | 'rank' | 'iconUrl'>;
 
 /** Everything in it comes from one source. */
 export interface Snapshot extends Omit<CoinList, 'coins'> {
-  /** By rank. Ticks leave this array alone, so a list drawn from it is not redrawn by them. */
+  /** By rank. Prices leave this array alone, so a list drawn from it is not redrawn by them. */
   listed: readonly ListedCoin[];
   /** By id, in rank order. A coin whose figures did not change stays the same object. */
   coins: ReadonlyMap<string, Coin>;
@@ -65,5 +65,13 @@ export function withTick(held: Snapshot, tick: Tick): Snapshot | null {
   for (const [id, coin] of coins) {
     if (coin.asOf !== staleSince.get(id)) coins.set(id, { ...coin, asOf: staleSince.get(id) });
   }
-  return { ...held, coins, asOf: tick.asOf, global: tick.global };
+  const next = { ...held, coins, asOf: tick.asOf, global: tick.global };
+  return tick.ranks?.length ? withRanks(next, new Map(tick.ranks)) : next;
+}
+
+function withRanks(held: Snapshot, ranks: Map<string, number>): Snapshot {
+  const listed = [...held.coins.values()]
+    .map((coin) => keepIfSame(coin, { ...coin, rank: ranks.get(coin.id) ?? coin.rank }))
+    .sort((a, b) => a.rank - b.rank);
+  return { ...held, listed, coins: new Map(listed.map((coin) => [coin.id, coin])) };
 }
