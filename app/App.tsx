@@ -15,6 +15,8 @@ import { useLanguage } from './src/i18n/language';
 import { Navigator } from './src/navigation/Navigator';
 import { NoticeHost } from './src/notifications/NoticeHost';
 import { reportError } from './src/platform/crashReporter';
+import { OnboardingScreen } from './src/screens/onboarding/OnboardingScreen';
+import { deviceSettings } from './src/state/deviceSettings';
 import { usePreferences } from './src/state/preferences';
 import { startApp } from './src/state/start';
 import { FONT_FILES } from './src/theme/fonts';
@@ -50,6 +52,16 @@ export function App() {
   );
 }
 
+function Content() {
+  // Not read from the store after launch: a phone that cannot save still has to get past this.
+  const [isOnboarded, setOnboarded] = useState(() => deviceSettings.get().isOnboarded);
+  async function finish() {
+    await deviceSettings.change((settings) => ({ ...settings, isOnboarded: true }));
+    setOnboarded(true);
+  }
+  return isOnboarded ? <Navigator /> : <OnboardingScreen onDone={finish} />;
+}
+
 function Window() {
   const { colors, isDark } = useTheme();
   const language = useLanguage();
@@ -65,7 +77,7 @@ function Window() {
       onLayout={() => hideSplash()}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Navigator />
+      <Content />
       <NoticeHost />
       <ToastHost />
     </View>

@@ -1,8 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { firebasePackages, hasFirebase, servicesFiles } from './firebase.config';
 
 const APP_ID = 'app.cryptonews';
 const BLUE = '#2563EB';
+
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ...firebasePackages,
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
 
 const config: ExpoConfig = {
   name: 'Crypto News',
@@ -14,11 +20,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    googleServicesFile: servicesFiles.ios,
     // Trades may exist only on this phone, so they belong in its backups.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_ID,
+    googleServicesFile: servicesFiles.android,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -34,7 +42,9 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
+  extra: { hasFirebase },
   plugins: [
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
     'expo-background-task',
     'expo-secure-store',
     '@react-native-community/datetimepicker',

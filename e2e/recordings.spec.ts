@@ -1,7 +1,8 @@
-import { expect, test as base } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { serveRecordings } from '../server/src/market/testing/recordings';
 import { startServerProcess, type ServerProcess } from '../server/src/testing/serverProcess';
 import { hasSharedData } from '../server/src/testing/sharedData';
+import { test as base } from './support/onboarded';
 import { portfolioScreens } from './support/portfolio';
 
 const soon = { timeout: 30_000 };

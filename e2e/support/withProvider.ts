@@ -1,6 +1,6 @@
-import { test as base } from '@playwright/test';
 import { startProvider, type Provider } from '../../server/src/testing/provider';
 import { startServerProcess } from '../../server/src/testing/serverProcess';
+import { test as base } from './onboarded';
 
 /** Each test gets an empty server of its own, on a provider whose figures the test sets. */
 export const test = base.extend<{ provider: Provider }>({

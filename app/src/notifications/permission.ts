@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { reportError } from '../platform/crashReporter';
 import { system } from './system';
@@ -12,6 +13,9 @@ const follow = (answer: Promise<Permission>): Promise<void> =>
   );
 
 export const refreshPermission = () => follow(system.getPermission());
+
+export const openSystemSettings = (): Promise<void> =>
+  Linking.openSettings().catch((error) => reportError(error, 'opening settings'));
 
 /** Prompts, unless the user has answered before. */
 export async function askPermission(): Promise<void> {

@@ -1,13 +1,16 @@
-interface CrashReporter {
-  record(error: Error, activity: string): void;
+import { startCrashlytics } from './crashlytics';
+
+function logLocally(error: Error, activity: string): void {
+  // eslint-disable-next-line no-console -- the device's log is where local reports go
+  console.warn(`Failed while ${activity}:`, error);
 }
 
-const localCrashReporter: CrashReporter = {
-  // eslint-disable-next-line no-console -- the device's log is where local reports go
-  record: (error, activity) => console.warn(`Failed while ${activity}:`, error),
-};
+const record = (__DEV__ ? undefined : startCrashlytics()) ?? logLocally;
 
-/** Every caught error that is not shown comes here. `activity` reads after "while". */
+/**
+ * Every caught error that is not shown comes here. `activity` reads after "while". It leaves the
+ * phone, so it holds nothing of the user's.
+ */
 export function reportError(error: unknown, activity: string): void {
-  localCrashReporter.record(error instanceof Error ? error : new Error(String(error)), activity);
+  record(error instanceof Error ? error : new Error(String(error)), activity);
 }

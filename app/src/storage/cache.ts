@@ -12,7 +12,7 @@ async function readCached<Value>(key: string, schema: z.ZodType<Value>): Promise
     const text = await readText(key);
     return text === null ? null : schema.parse(JSON.parse(text));
   } catch (error) {
-    reportError(error, `reading ${key}`);
+    reportError(error, 'reading a cache');
     return null;
   }
 }

@@ -1,13 +1,11 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { usePermission } from '../../notifications/permission';
-import { reportError } from '../../platform/crashReporter';
+import { openSystemSettings, usePermission } from '../../notifications/permission';
 import { setPreferences, usePreferences } from '../../state/preferences';
 
 const FIXES = {
-  denied: () => Linking.openSettings().catch((error) => reportError(error, 'opening settings')),
+  denied: openSystemSettings,
   muted: () => setPreferences({ pushAlerts: true }),
 };
 
