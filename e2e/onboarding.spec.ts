@@ -1,3 +1,4 @@
+import { articlePageSchema } from '@crypto-news/core/api/articles';
 import { expect, type Page } from '@playwright/test';
 import { test } from './support/withProvider';
 
@@ -5,6 +6,29 @@ test.use({ isFirstLaunch: true });
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
+
+test('acceptance check 1: choosing German gives a feed of German articles only', async ({
+  page,
+}) => {
+  await page.goto('/app/');
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  for (const step of [1, 2, 3, 4]) {
+    await expect(page.getByRole('img', { name: `Schritt ${step} von 5` })).toBeVisible();
+    await button(page, 'Weiter').click();
+  }
+  await button(page, 'Mitteilungen erlauben').click();
+
+  const titlesIn = async (language: string) => {
+    const reply = await page.request.get(`/articles?language=${language}&limit=100`);
+    return articlePageSchema.parse(await reply.json()).articles.map(({ title }) => title);
+  };
+  const german = await titlesIn('de');
+  expect(await titlesIn('en,ru,es,ar'), 'there is other news to leave out').not.toEqual([]);
+  const cards = page.getByTestId('article-card');
+  await expect(cards.nth(4)).toBeAttached();
+  const shown = await cards.allTextContents();
+  expect(shown.filter((text) => !german.some((title) => text.includes(title)))).toEqual([]);
+});
 
 test('what is chosen in onboarding and Settings outlives a restart', async ({ page }) => {
   await page.goto('/app/');

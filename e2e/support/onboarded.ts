@@ -1,12 +1,10 @@
 import { test as base, type BrowserContext, type Page } from '@playwright/test';
-import { deviceKey } from '../../app/src/storage/keys';
 
 /** Makes the app open as it does once onboarding is done. Call it before the first page load. */
 export async function skipOnboarding(browser: BrowserContext | Page): Promise<void> {
-  const key = JSON.stringify(deviceKey('settings'));
   await browser.addInitScript(`
     if (location.protocol === 'http:') {
-      localStorage[${key}] ??= JSON.stringify({ isOnboarded: true, isLockOn: false });
+      localStorage['v1/device/settings'] ??= JSON.stringify({ isOnboarded: true, isLockOn: false });
     }`);
 }
 

@@ -74,7 +74,7 @@ function Categories() {
       {CATEGORY_IDS.map((id) => (
         <Chip
           key={id}
-          label={t(`feed:category.${id}`)}
+          label={t(`feed:categories.${id}`)}
           isSelected={chosen.includes(id)}
           onPress={() =>
             setPreferences(({ categoryIds }) => ({ categoryIds: toggled(categoryIds, id) }))
