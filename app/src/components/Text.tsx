@@ -5,6 +5,9 @@ import type { Typography } from '../theme/typography';
 
 const IS_WEB = Platform.OS === 'web';
 
+/** These start large. Doubled, they would break a sum of money across lines on a small phone. */
+const MOST_GROWTH: Partial<Record<keyof Typography, number>> = { display: 1.3, numberLarge: 1.5 };
+
 type Align = 'start' | 'center' | 'end';
 
 interface Props extends TextProps {
@@ -34,7 +37,7 @@ export function Text({ variant = 'body', tone, align, isContent, style, ...rest 
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       {...(IS_WEB && { dir: direction })}
       {...rest}
       style={[type[variant], own, style]}
