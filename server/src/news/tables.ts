@@ -25,6 +25,8 @@ export const articles = pgTable(
     important: boolean().notNull().default(false),
     isSample: boolean().notNull().default(false),
     words: searchWords(),
+    /** From its feed's first collection, so it may be old news whatever its date. */
+    isBacklog: boolean().notNull().default(false),
   },
   (table) => [
     index('articles_newest').on(table.publishedAt, table.id),
@@ -36,3 +38,29 @@ export const articles = pgTable(
   ],
 );
 export type ArticleRow = typeof articles.$inferSelect;
+
+/** What the last request to each feed showed. The feeds themselves are in the sources file. */
+export const sourceHealth = pgTable('source_health', {
+  feedUrl: text().primaryKey(),
+  checkedAt: instant().notNull(),
+  dueAt: instant().notNull(),
+  originRestsUntil: instant().notNull(),
+  /** In a row. */
+  failures: integer().notNull(),
+  error: text(),
+  succeededAt: instant(),
+  /** When the feed's items were last read, which an answer of "unchanged" does not move. */
+  readAt: instant(),
+  itemCount: integer(),
+  etag: text(),
+  lastModified: text(),
+});
+
+/** What tells a story that was seen before. A key may outlive its article. */
+export const storyKeys = pgTable('story_keys', {
+  key: text().primaryKey(),
+  articleId: uuid().notNull(),
+  /** The feed that listed it last, and when. */
+  feedUrl: text().notNull(),
+  seenAt: instant().notNull(),
+});

@@ -1,4 +1,6 @@
 import { HOUR, isoTime, MINUTE, SECOND, type Clock } from '@crypto-news/core/time';
+import { readBody } from '../../http/readBody';
+import { retryTime } from '../../http/retryAfter';
 import { NotOfferedError, ProviderError, RefusedError, WaitingError } from '../source';
 import type { Access } from './description';
 
@@ -12,24 +14,10 @@ export interface Address extends Access {
   secret?: string;
 }
 
-/** `Retry-After` holds seconds or a date. */
-function retryTime(header: string | null, now: number) {
-  if (!header) return undefined;
-  const time = /^\d+$/.test(header) ? now + Number(header) * SECOND : Date.parse(header);
-  return Number.isNaN(time) ? undefined : Math.min(time, now + LONGEST_PAUSE);
-}
-
 async function readText({ body }: Response) {
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of body ?? []) {
-    size += chunk.length;
-    if (size > MOST_MEGABYTES * 2 ** 20) {
-      throw new ProviderError(`the reply is over ${MOST_MEGABYTES} MB`);
-    }
-    chunks.push(chunk);
-  }
-  return new TextDecoder().decode(Buffer.concat(chunks));
+  const bytes = await readBody(body, MOST_MEGABYTES);
+  if (!bytes) throw new ProviderError(`the reply is over ${MOST_MEGABYTES} MB`);
+  return new TextDecoder().decode(bytes);
 }
 
 function parseJson(text: string): unknown {
@@ -106,7 +94,7 @@ export function createClient(address: Address, clock: Clock, stop: AbortSignal, 
 
       const now = clock.now();
       const isLimited = status === 429 || meaning === 'rate-limit';
-      const asked = retryTime(response.headers.get('retry-after'), now);
+      const asked = retryTime(response.headers.get('retry-after'), now, LONGEST_PAUSE);
       pausedUntil = Math.max(pausedUntil, asked ?? (isLimited ? now + USUAL_PAUSE : 0));
 
       const said = `status ${status}: ${excerpt(text)}`;

@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from '@crypto-news/core/time';
 import pLimit from 'p-limit';
 import type { Market } from '../../market/market';
 import type { Services } from '../../services';
+import { settleSamples } from '../sampleArticles';
 import { listOrigins } from './addresses';
 import { download } from './download';
 import { saveHealth, withHealth, type SourceWithHealth } from './health';
@@ -20,7 +21,8 @@ const backoff = (failures: number) => Math.min(INTERVAL * 2 ** (failures - 1), L
 const dueTime = ({ health }: SourceWithHealth) => health?.dueAt.getTime() ?? 0;
 
 /** Returns the work of one round: to collect every source that is due. */
-export function createCollector({ db, clock, log }: Services, market: Market, sources: Source[]) {
+export function createCollector(services: Services, market: Market, sources: Source[]) {
+  const { db, clock, log } = services;
   const listed = listOrigins(sources);
   // Two feeds may bring one story at the same moment.
   const oneAtATime = pLimit(1);
@@ -47,8 +49,8 @@ export function createCollector({ db, clock, log }: Services, market: Market, so
       const items = readFeed(found, listed);
       const { coins } = market.snapshot();
       const now = clock.now();
-      await db.transaction(async (tx) => {
-        await storeItems(tx, { source, items, coins, now, isBacklog: !health?.readAt });
+      const added = await db.transaction(async (tx) => {
+        const count = await storeItems(tx, { source, items, coins, now, isBacklog: !health?.readAt });
         await saveHealth(tx, {
           ...success,
           etag: found.etag,
@@ -56,7 +58,9 @@ export function createCollector({ db, clock, log }: Services, market: Market, so
           itemCount: items.length,
           readAt: new Date(now),
         });
+        return count;
       });
+      if (added > 0) await settleSamples(services);
     });
     return result;
   }

@@ -10,7 +10,7 @@ export async function removeOldNews({ db, clock }: Services, sources: Source[]) 
   const cutoff = new Date(clock.now() - KEPT_FOR);
   await db
     .delete(articles)
-    .where(and(lt(articles.collectedAt, cutoff), eq(articles.commentCount, 0)));
+    .where(and(lt(articles.collectedAt, cutoff), eq(articles.commentCount, 0), eq(articles.isSample, false)));
 
   // A key stays while its feed still lists the item, or the story would come back as new.
   const listing = db

@@ -19,7 +19,7 @@ interface Collection {
 /** Adds the new stories and takes over the source's edits. Returns how many were new. */
 export async function storeItems(db: Database, collection: Collection): Promise<number> {
   const { source, coins, now, isBacklog } = collection;
-  const items = withStoryKeys(source.id, collection.items);
+  const items = withStoryKeys(source, collection.items);
   if (items.length === 0) return 0;
   const known = await db
     .select({ key: storyKeys.key, articleId: storyKeys.articleId, title: articles.title })

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { unescape } from 'node:querystring';
 import type { Item } from './readFeed';
+import type { Source } from './sourcesFile';
 
 const TRACKING =
   /^(utm_.*|wt_.*|mc_.*|at_.*|pk_.*|mtm_.*|ns_.*|_hs.*|_ga|.*clid|igshid|ref|ref_src|referrer|source|src|rss|cmp|cmpid|ncid|ocid|xtor|maca)$/i;
@@ -26,7 +27,7 @@ const digest = (parts: unknown[]) =>
  * Sharing any one makes two items one story. A value that this feed puts on plainly different
  * items, such as one id or one link for all, tells nothing and is left out.
  */
-export function withStoryKeys(sourceId: string, items: Item[]) {
+export function withStoryKeys({ feedUrl, language }: Source, items: Item[]) {
   const facts = items.map((item) => ({ item, page: pageOf(item.url), words: wordsOf(item.title) }));
   return facts.map(({ item, page, words }) => {
     const { id, time, url } = item;
@@ -40,9 +41,9 @@ export function withStoryKeys(sourceId: string, items: Item[]) {
       (other) => other.page !== page && other.words === words && other.item.time === time,
     );
     const keys = [
-      isPageShared ? ['page', page, words] : ['page', page],
-      id && !isIdShared && ['id', sourceId, id],
-      time && !isTitleShared && ['title', sourceId, words, time],
+      isPageShared ? ['page', language, page, words] : ['page', language, page],
+      id && !isIdShared && ['id', feedUrl, id],
+      time && !isTitleShared && ['title', feedUrl, words, time],
     ];
     return { ...item, keys: keys.filter((key) => Array.isArray(key)).map(digest) };
   });

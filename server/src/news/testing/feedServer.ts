@@ -42,6 +42,10 @@ export async function startFeedServer() {
     serve(name: string, answer: string | Buffer | RequestListener) {
       answers.set(`/${name}`, answer);
     },
+    reset() {
+      answers.clear();
+      requests.length = 0;
+    },
     /** Writes a SOURCES_FILE of the served names, each with its language, and returns its path. */
     sourcesFile(languages: Record<string, string>) {
       const file = join(folder, 'sources.csv');
