@@ -5,6 +5,7 @@ import { registerAlerts } from './alerts/registerAlerts';
 import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
 import { registerMarket } from './market/registerMarket';
+import { registerCollection } from './news/collect/registerCollection';
 import { registerNews } from './news/registerNews';
 import { registerSearch } from './news/searchRoutes';
 import { registerPush } from './push/registerPush';
@@ -21,5 +22,6 @@ export async function registerSubjects(http: Http, services: Services) {
   const alerts = registerAlerts(http, services, { market, billing, push });
   const ads = await registerAds(http, services, { admin });
   registerSearch(http, services);
+  registerCollection(services, { market, admin });
   return { admin, ads, market, billing, push, alerts };
 }

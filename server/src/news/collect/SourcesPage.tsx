@@ -45,7 +45,9 @@ export function SourcesPage(props: { sources: SourceWithHealth[]; isSample: bool
         ))}
       </Heading>
       {props.isSample && (
-        <Notice tone="warning">The server was started with --sample, so it collects nothing.</Notice>
+        <Notice tone="warning">
+          The server was started with --sample, so it collects nothing.
+        </Notice>
       )}
       <p class="muted">To add a source, add a row to the sources file and restart the server.</p>
       {props.sources.length > 0 && (

@@ -50,7 +50,13 @@ export function createCollector(services: Services, market: Market, sources: Sou
       const { coins } = market.snapshot();
       const now = clock.now();
       const added = await db.transaction(async (tx) => {
-        const count = await storeItems(tx, { source, items, coins, now, isBacklog: !health?.readAt });
+        const count = await storeItems(tx, {
+          source,
+          items,
+          coins,
+          now,
+          isBacklog: !health?.readAt,
+        });
         await saveHealth(tx, {
           ...success,
           etag: found.etag,

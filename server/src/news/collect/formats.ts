@@ -1,4 +1,11 @@
-import { parseFeed, type AtomFeed, type JsonFeed, type MediaNs, type RdfFeed, type RssFeed } from 'feedsmith';
+import {
+  parseFeed,
+  type AtomFeed,
+  type JsonFeed,
+  type MediaNs,
+  type RdfFeed,
+  type RssFeed,
+} from 'feedsmith';
 import { readHtml, readLooseTitle } from './markup';
 import { SourceError } from './sourceError';
 
@@ -31,7 +38,10 @@ const mediaImages = (media: MediaNs.ItemOrFeed = {}) =>
     ...contents.flatMap((content) => imagesAmong(content.thumbnails)),
   ]);
 
-function fromRss(item: RssFeed.Item<string> & Pick<RdfFeed.Item<string>, 'rdf'>, base?: string): Entry {
+function fromRss(
+  item: RssFeed.Item<string> & Pick<RdfFeed.Item<string>, 'rdf'>,
+  base?: string,
+): Entry {
   const id = item.guid?.value ?? item.rdf?.about;
   const permalink = item.guid?.isPermaLink !== false && id?.startsWith('http') ? id : undefined;
   return {

@@ -11,13 +11,18 @@ import { SourcesPage } from './SourcesPage';
 const PAUSE = 5 * SECOND;
 const SECTION = { title: 'Sources', path: '/admin/sources' };
 
-export function registerCollection(services: Services, { market, admin }: { market: Market; admin: Admin }) {
+export function registerCollection(
+  services: Services,
+  { market, admin }: { market: Market; admin: Admin },
+) {
   const { settings, db, jobs } = services;
   const sources = readSources(settings.SOURCES_FILE);
 
   admin.addSection(SECTION, (staff, sendPage) =>
     staff.get(SECTION.path, async (_request, reply) => {
-      const page = <SourcesPage sources={await withHealth(db, sources)} isSample={settings.isSample} />;
+      const page = (
+        <SourcesPage sources={await withHealth(db, sources)} isSample={settings.isSample} />
+      );
       return sendPage(reply, SECTION.title, page);
     }),
   );

@@ -10,7 +10,13 @@ export async function removeOldNews({ db, clock }: Services, sources: Source[]) 
   const cutoff = new Date(clock.now() - KEPT_FOR);
   await db
     .delete(articles)
-    .where(and(lt(articles.collectedAt, cutoff), eq(articles.commentCount, 0), eq(articles.isSample, false)));
+    .where(
+      and(
+        lt(articles.collectedAt, cutoff),
+        eq(articles.commentCount, 0),
+        eq(articles.isSample, false),
+      ),
+    );
 
   // A key stays while its feed still lists the item, or the story would come back as new.
   const listing = db
@@ -20,7 +26,10 @@ export async function removeOldNews({ db, clock }: Services, sources: Source[]) 
       and(
         eq(sourceHealth.feedUrl, storyKeys.feedUrl),
         eq(sourceHealth.readAt, storyKeys.seenAt),
-        inArray(sourceHealth.feedUrl, sources.map(({ feedUrl }) => feedUrl)),
+        inArray(
+          sourceHealth.feedUrl,
+          sources.map(({ feedUrl }) => feedUrl),
+        ),
       ),
     );
   const article = db.select().from(articles).where(eq(articles.id, storyKeys.articleId));

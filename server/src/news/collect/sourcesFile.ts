@@ -60,7 +60,8 @@ function readTable(text: string) {
       ltrim: true,
       relax_quotes: true,
       relax_column_count: true,
-      on_record: (cells, context) => void rows.push({ line: context.lines, cells: cells.map(tidy) }),
+      on_record: (cells, context) =>
+        void rows.push({ line: context.lines, cells: cells.map(tidy) }),
     });
     const [header, ...body] = rows.filter(({ cells }) => cells.some(Boolean));
     return { header: header?.cells.map(columnName) ?? [], body };

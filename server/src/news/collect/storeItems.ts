@@ -25,7 +25,12 @@ export async function storeItems(db: Database, collection: Collection): Promise<
     .select({ key: storyKeys.key, articleId: storyKeys.articleId, title: articles.title })
     .from(storyKeys)
     .leftJoin(articles, and(eq(articles.id, storyKeys.articleId), eq(articles.sourceId, source.id)))
-    .where(inArray(storyKeys.key, items.flatMap(({ keys }) => keys)));
+    .where(
+      inArray(
+        storyKeys.key,
+        items.flatMap(({ keys }) => keys),
+      ),
+    );
   const articleIds = new Map(known.map(({ key, articleId }) => [key, articleId]));
   const ownTitles = new Map(known.map(({ articleId, title }) => [articleId, title]));
   const added: (typeof articles.$inferInsert)[] = [];
@@ -33,7 +38,13 @@ export async function storeItems(db: Database, collection: Collection): Promise<
   for (const { keys, title, excerpt, url, imageUrl, time = now } of items) {
     const knownId = keys.map((key) => articleIds.get(key)).find(Boolean);
     const id = knownId ?? randomUUID();
-    const content = () => ({ title, excerpt, url, imageUrl, ...labelArticle({ title, excerpt }, coins) });
+    const content = () => ({
+      title,
+      excerpt,
+      url,
+      imageUrl,
+      ...labelArticle({ title, excerpt }, coins),
+    });
     if (!knownId) {
       added.push({
         ...content(),

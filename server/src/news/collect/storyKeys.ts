@@ -17,7 +17,11 @@ function pageOf(address: string) {
 }
 
 const wordsOf = (title: string) =>
-  title.normalize('NFKC').toLowerCase().replace(/[\p{P}\p{Cf}\s]+/gu, ' ').trim();
+  title
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\p{P}\p{Cf}\s]+/gu, ' ')
+    .trim();
 
 const digest = (parts: unknown[]) =>
   createHash('sha256').update(JSON.stringify(parts)).digest('base64url').slice(0, 22);
