@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from '@crypto-news/core/api/search';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,6 @@ import { radius, space } from '../theme/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface Props extends InputBoxProps {
   /** Spoken, and shown as the placeholder. */

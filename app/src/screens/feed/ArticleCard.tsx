@@ -5,7 +5,7 @@ import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { queryClient } from '../../api/queryClient';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -17,7 +17,11 @@ import { clock } from '../../platform/clock';
 import { space } from '../../theme/metrics';
 import { Thumbnail } from './Thumbnail';
 
-export const ArticleCard = memo(function ArticleCard({ article }: { article: Article }) {
+interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  article: Article;
+}
+
+export const ArticleCard = memo(function ArticleCard({ article, ...actions }: Props) {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const { id, title, sourceName, important, isSample } = article;
@@ -42,6 +46,7 @@ export const ArticleCard = memo(function ArticleCard({ article }: { article: Art
 
   return (
     <Card
+      {...actions}
       testID="article-card"
       aria-label={spoken.filter(Boolean).join('. ')}
       stripe={important ? 'link' : undefined}

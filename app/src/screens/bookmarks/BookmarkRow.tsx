@@ -1,0 +1,72 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Icon } from '../../components/Icon';
+import type { Bookmark } from '../../state/bookmarks';
+import { radius, space } from '../../theme/metrics';
+import { makeStyles, useTheme } from '../../theme/theme';
+import { ArticleCard } from '../feed/ArticleCard';
+import { removeBookmark } from './removeBookmark';
+
+/** A shorter swipe springs back. */
+const REMOVING_DISTANCE = 96;
+
+export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
+  const { t } = useTranslation('article');
+  const styles = useStyles();
+  const { isRtl } = useTheme();
+  const row = useRef<SwipeableMethods>(null);
+
+  async function remove() {
+    if (!(await removeBookmark(bookmark))) row.current?.close();
+  }
+  const behind = (progress: SharedValue<number>) => <Behind progress={progress} />;
+
+  // The swipe runs towards the start edge, which leaves the other way to the system's Back.
+  return (
+    <Swipeable
+      ref={row}
+      renderLeftActions={isRtl ? behind : undefined}
+      renderRightActions={isRtl ? undefined : behind}
+      leftThreshold={REMOVING_DISTANCE}
+      rightThreshold={REMOVING_DISTANCE}
+      onSwipeableOpen={remove}
+      containerStyle={styles.row}
+    >
+      <View>
+        <ArticleCard
+          article={bookmark.article}
+          accessibilityActions={[{ name: 'remove', label: t('bookmarks.remove') }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'remove') void remove();
+          }}
+        />
+      </View>
+    </Swipeable>
+  );
+}
+
+function Behind({ progress }: { progress: SharedValue<number> }) {
+  const styles = useStyles();
+  const shown = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }));
+  return (
+    <Animated.View aria-hidden style={[styles.behind, shown]}>
+      <Icon icon={Trash} size={24} tone="onFill" />
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { marginBottom: space.md, overflow: 'visible' },
+  behind: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.lossFill,
+  },
+}));
