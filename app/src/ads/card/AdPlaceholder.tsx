@@ -1,12 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { space } from '../../theme/metrics';
+import { AdFrame, AdHeading } from './AdFrame';
+import { offerNoAds } from './offerNoAds';
 
 export function AdPlaceholder() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('ads');
   return (
-    <Card testID="ad-placeholder">
-      <Text>{t('appName')}</Text>
-    </Card>
+    <AdFrame testID="ad-placeholder">
+      <AdHeading sponsor={t('placeholder')} />
+      <Button
+        variant="quiet"
+        isCompact
+        label={t('menu.remove')}
+        onPress={offerNoAds}
+        style={styles.remove}
+      />
+    </AdFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  remove: { alignSelf: 'flex-start', marginHorizontal: space.xs, marginBottom: space.xs },
+});
