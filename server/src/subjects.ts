@@ -8,6 +8,7 @@ import { registerMarket } from './market/registerMarket';
 import { registerCollection } from './news/collect/registerCollection';
 import { registerNews } from './news/registerNews';
 import { registerSearch } from './news/searchRoutes';
+import { registerSourceList } from './news/sourceList';
 import { registerPush } from './push/registerPush';
 import type { Services } from './services';
 
@@ -22,6 +23,7 @@ export async function registerSubjects(http: Http, services: Services) {
   const alerts = registerAlerts(http, services, { market, billing, push });
   const ads = await registerAds(http, services, { admin });
   registerSearch(http, services);
+  registerSourceList(http, services);
   registerCollection(services, { market, admin });
   return { admin, ads, market, billing, push, alerts };
 }
