@@ -2,7 +2,6 @@ import { DAY, MINUTE } from '@crypto-news/core/time';
 import pLimit from 'p-limit';
 import { retryTime } from '../../http/retryAfter';
 import type { SourceError } from './sourceError';
-import type { Source } from './sourcesFile';
 
 const REDDIT = 'reddit.com';
 const AT_ONCE = 32;
@@ -29,7 +28,7 @@ export function originRestsUntil(feedUrl: string, now: number, error?: SourceErr
 }
 
 /** Visits all the sources, a few of one origin at a time. */
-export function visitSources<Listed extends Source, Result>(
+export function visitSources<Listed extends { feedUrl: string }, Result>(
   sources: Listed[],
   visit: (source: Listed) => Promise<Result>,
 ) {
