@@ -6,6 +6,7 @@ import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
 import { registerMarket } from './market/registerMarket';
 import { registerCollection } from './news/collect/registerCollection';
+import { registerMarketEvents } from './marketEvents/registerMarketEvents';
 import { registerNews } from './news/registerNews';
 import { registerSearch } from './news/searchRoutes';
 import { registerSourceList } from './news/sourceList';
@@ -25,5 +26,6 @@ export async function registerSubjects(http: Http, services: Services) {
   registerSearch(http, services);
   registerSourceList(http, services);
   registerCollection(services, { market, admin });
+  registerMarketEvents(services, { market, push });
   return { admin, ads, market, billing, push, alerts };
 }
