@@ -183,6 +183,12 @@ CREATE TABLE "market_snapshots" (
 	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "market_events" (
+	"subject" text NOT NULL,
+	"channel" text NOT NULL,
+	"pushed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "articles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"source_id" text NOT NULL,
