@@ -21,6 +21,7 @@ const BATCH_WAIT = 5 * SECOND;
 /** Events stay on disk until the server has answered for them; it counts a repeat once. */
 export function createEventQueue() {
   const stored = createDeviceValue<AdEvent[]>('ad-events', z.array(adEventSchema), []);
+  const unsaved: AdEvent[] = [];
   let isRunning = false;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -47,9 +48,14 @@ export function createEventQueue() {
     }
   }
 
+  const save = () =>
+    stored.change((events) =>
+      unsaved.length > 0 ? [...events, ...unsaved.splice(0)].slice(-MOST_EVENTS) : undefined,
+    );
+
   const send = coalesce(async () => {
     stopWaiting();
-    if (!(await stored.load())) return;
+    if (!(await save())) return;
     while (isRunning && stored.get().length > 0) {
       const batch = new Set(stored.get().slice(0, AD_EVENT_BATCH_LIMIT));
       if (!(await post([...batch]))) return sendAfter(BATCH_WAIT + backoffDelay(failures++));
@@ -59,10 +65,12 @@ export function createEventQueue() {
   });
 
   function add(event: AdEvent): void {
-    void stored
-      .change((events) => [...events, event].slice(-MOST_EVENTS))
-      // A tap often leaves the app, or ends in buying PRO, after which nothing is sent.
-      .then(() => (event.type === 'click' ? send() : sendAfter(BATCH_WAIT)));
+    unsaved.push(event);
+    // `served` comes in mid-scroll, so it waits for the next write rather than cost a frame.
+    if (event.type !== 'served') void save();
+    // A tap often leaves the app, or ends in buying PRO, after which nothing is sent.
+    if (event.type === 'click') void send();
+    else sendAfter(BATCH_WAIT);
   }
 
   function start(): Unsubscribe {
@@ -73,6 +81,7 @@ export function createEventQueue() {
       isRunning = false;
       stopWaiting();
       stopWatching();
+      void save();
     };
   }
 

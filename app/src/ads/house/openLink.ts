@@ -1,7 +1,7 @@
 import { adScreenOf } from '@crypto-news/core/ads/link';
-import { t } from 'i18next';
 import { Linking } from 'react-native';
 import { showToast } from '../../components/Toast';
+import { i18n } from '../../i18n/i18n';
 import { navigationRef } from '../../navigation/routes';
 import { reportError } from '../../platform/crashReporter';
 
@@ -13,7 +13,7 @@ export function openLink(link: string): void {
   else {
     Linking.openURL(link).catch((error) => {
       reportError(error, 'opening an ad');
-      showToast(t('crash.title'));
+      showToast(i18n.t('ads:openFailed'));
     });
   }
 }
