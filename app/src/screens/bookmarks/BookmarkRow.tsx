@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
@@ -19,6 +18,7 @@ export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
   const styles = useStyles();
   const { isRtl } = useTheme();
   const row = useRef<SwipeableMethods>(null);
+  const [isDragged, setDragged] = useState(false);
 
   async function remove() {
     if (!(await removeBookmark(bookmark))) row.current?.close();
@@ -33,18 +33,19 @@ export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
       renderRightActions={isRtl ? undefined : behind}
       leftThreshold={REMOVING_DISTANCE}
       rightThreshold={REMOVING_DISTANCE}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
+      onSwipeableClose={() => setDragged(false)}
       onSwipeableOpen={remove}
       containerStyle={styles.row}
     >
-      <View>
-        <ArticleCard
-          article={bookmark.article}
-          accessibilityActions={[{ name: 'remove', label: t('bookmarks.remove') }]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === 'remove') void remove();
-          }}
-        />
-      </View>
+      <ArticleCard
+        article={bookmark.article}
+        isDragged={isDragged}
+        accessibilityActions={[{ name: 'remove', label: t('bookmarks.remove') }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'remove') void remove();
+        }}
+      />
     </Swipeable>
   );
 }

@@ -19,9 +19,11 @@ import { Thumbnail } from './Thumbnail';
 
 interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   article: Article;
+  /** A browser ends a drag with a click, which must not open the article. */
+  isDragged?: boolean;
 }
 
-export const ArticleCard = memo(function ArticleCard({ article, ...actions }: Props) {
+export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...actions }: Props) {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const { id, title, sourceName, important, isSample } = article;
@@ -37,6 +39,7 @@ export const ArticleCard = memo(function ArticleCard({ article, ...actions }: Pr
   ];
 
   function open() {
+    if (isDragged) return;
     // The Article screen then opens at once, and offline too.
     queryClient.setQueryData(['article', id], (held?: Article) => (held ? undefined : article), {
       updatedAt: 0,
