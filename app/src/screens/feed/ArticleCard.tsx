@@ -13,9 +13,9 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatAge } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
-import { clock } from '../../platform/clock';
 import { space } from '../../theme/metrics';
 import { Thumbnail } from './Thumbnail';
+import { useMinute } from './useMinute';
 
 interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   article: Article;
@@ -27,7 +27,7 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const { id, title, sourceName, important, isSample } = article;
-  const age = formatAge(article.publishedAt, useLanguage(), clock.now());
+  const age = formatAge(article.publishedAt, useLanguage(), useMinute());
   const reactions = Object.values(article.reactionCounts).reduce((sum, count) => sum + count, 0);
   const spoken = [
     important && t('important'),

@@ -2,6 +2,7 @@ import type { Article, CategoryId } from '@crypto-news/core/api/articles';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdRows } from '../../ads/useAdRows';
 import { Button } from '../../components/Button';
@@ -23,6 +24,22 @@ export function FeedList({ pages, category, onOpenSettings }: Props) {
   const { articles, hasMore } = pages;
   const rows = useAdRows({ articles, hasMore, category, renderArticle });
   useScrollToTop(rows.ref);
+
+  // The list holds its visible rows in place, which would hide new articles above the old top.
+  const newestId = articles[0]?.id;
+  const lastNewestId = useRef(newestId);
+  const revealNewest = useEffectEvent(() => {
+    const list = rows.ref.current;
+    const oldTop = rows.data.findIndex(
+      (row) => row.kind === 'article' && row.article.id === lastNewestId.current,
+    );
+    if (oldTop >= 0 && list && list.getFirstVisibleIndex() > oldTop) return;
+    list?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  });
+  useEffect(() => {
+    if (lastNewestId.current && lastNewestId.current !== newestId) revealNewest();
+    lastNewestId.current = newestId;
+  }, [newestId]);
 
   const empty = (
     <Empty

@@ -42,7 +42,7 @@ export function FeedScreen() {
               label={t(id ? `categories.${id}` : 'myFeed')}
               isExclusive
               isSelected={id === category}
-              onPress={() => setCategory(id)}
+              onPress={() => (id === category ? pages.refresh() : setCategory(id))}
             />
           ))}
         </Chips>

@@ -25,6 +25,10 @@ const joinPages = (pages: ArticlePage[]): Article[] => [
   ...new Map(pages.flatMap((page) => page.articles).map((one) => [one.id, one])).values(),
 ];
 
+/** Past the first page, reloading unasked would move the list under the reader. */
+const isOnFirstPage = ({ state }: { state: { data?: { pages: unknown[] } } }) =>
+  (state.data?.pages.length ?? 0) <= 1;
+
 /** The articles of any route that answers `{articles, nextCursor}`, a page at a time. */
 export function useArticlePages(
   path: string,
@@ -42,8 +46,9 @@ export function useArticlePages(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: isEnabled,
-    // Past the first page, reloading unasked would move the list under the reader.
-    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? Infinity : FRESH_FOR),
+    staleTime: FRESH_FOR,
+    refetchOnReconnect: isOnFirstPage,
+    refetchOnWindowFocus: isOnFirstPage,
   });
   const saved = useQuery({
     queryKey: ['saved-articles', listId],
@@ -91,7 +96,7 @@ export function useArticlePages(
     hasMore: live.hasNextPage,
     hasMoreFailed: live.isFetchNextPageError && !live.isFetching,
     loadMore() {
-      if (live.hasNextPage) void live.fetchNextPage({ cancelRefetch: false });
+      if (live.hasNextPage && !live.isFetchingNextPage) void live.fetchNextPage();
     },
     isRefreshing,
     refresh: () => void refresh(),
