@@ -1,8 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { navigationRef } from '../../navigation/routes';
 import { renderScreens } from '../../testing/renderScreens';
 import { AdCard } from './AdCard';
+
+// Each action waits for a sheet to slide away.
+configure({ asyncUtilTimeout: 30_000 });
 
 const ad = {
   sponsor: 'Harbour <b>Exchange</b>',

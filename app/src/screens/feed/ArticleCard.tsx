@@ -58,9 +58,13 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
     >
       <View style={styles.top}>
         <View style={styles.words}>
-          <Text variant="label" tone="muted" isContent numberOfLines={1}>
-            {sourceName}
-          </Text>
+          <View style={styles.origin}>
+            <Text variant="label" tone="muted" isContent numberOfLines={1} style={styles.source}>
+              {sourceName}
+            </Text>
+            {important && <Badge tone="link" icon={Zap} label={t('important')} />}
+            {isSample && <Badge icon={FlaskConical} label={t('sample')} />}
+          </View>
           <Text variant="strong" isContent>
             {title}
           </Text>
@@ -68,8 +72,6 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
         <Thumbnail article={article} />
       </View>
       <View style={styles.facts}>
-        {important && <Badge tone="link" icon={Zap} label={t('important')} />}
-        {isSample && <Badge icon={FlaskConical} label={t('sample')} />}
         <Text variant="caption" style={styles.age}>
           {age}
         </Text>
@@ -88,13 +90,15 @@ const styles = StyleSheet.create({
   card: { gap: space.sm },
   top: { flexDirection: 'row', gap: space.md },
   words: { flex: 1, gap: space.xs },
-  facts: {
+  origin: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  age: { flexGrow: 1, flexShrink: 1 },
+  source: { maxWidth: '100%' },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  age: { flex: 1 },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });
