@@ -29,14 +29,6 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
   const { id, title, sourceName, important, isSample } = article;
   const age = formatAge(article.publishedAt, useLanguage(), useMinute());
   const reactions = Object.values(article.reactionCounts).reduce((sum, count) => sum + count, 0);
-  const spoken = [
-    important && t('important'),
-    title,
-    sourceName,
-    age,
-    isSample && t('sample'),
-    t('reactions', { number: reactions }),
-  ];
 
   function open() {
     if (isDragged) return;
@@ -51,7 +43,6 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
     <Card
       {...actions}
       testID="article-card"
-      aria-label={spoken.filter(Boolean).join('. ')}
       stripe={important ? 'link' : undefined}
       onPress={open}
       style={styles.card}
@@ -75,7 +66,7 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
         <Text variant="caption" style={styles.age}>
           {age}
         </Text>
-        <View style={styles.count}>
+        <View role="img" aria-label={t('reactions', { number: reactions })} style={styles.count}>
           <Icon icon={Smile} size={14} />
           <Text variant="numberSmall" tone="muted">
             {reactions}
