@@ -292,3 +292,136 @@ progress {
   min-width: 96px;
   accent-color: var(--fill);
 }
+
+.tight {
+  gap: 8px;
+}
+.gallery {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 320px), 1fr));
+  align-items: start;
+  gap: 24px;
+}
+.editor {
+  display: grid;
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  align-items: start;
+  gap: 16px;
+}
+@media (width < 900px) {
+  .editor {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+.previews {
+  --column: 300px;
+}
+.previews figure {
+  gap: 8px;
+  padding: 12px 16px 16px;
+  border: 1px solid var(--divider);
+  border-radius: 16px;
+}
+.ad {
+  display: grid;
+  gap: 8px;
+  padding: 16px;
+  border: 1px solid var(--divider);
+  border-radius: 16px;
+  background: var(--card);
+  overflow-wrap: anywhere;
+}
+.ad img {
+  width: 100%;
+  aspect-ratio: 1200 / 628;
+  border-radius: 12px;
+}
+.ad-top {
+  color: var(--muted);
+  font-size: 13px;
+  font-weight: 600;
+}
+.ad-label {
+  margin-inline-end: 4px;
+  padding: 1px 6px;
+  border: 1px solid;
+  border-radius: 6px;
+  color: var(--text);
+}
+.ad-warning {
+  padding: 8px 12px;
+  border-radius: 8px;
+  background: var(--inset);
+  font-size: 13px;
+  line-height: 18px;
+}
+.ad-button {
+  padding: 10px 16px;
+  border-radius: 12px;
+  background: var(--inset);
+  color: var(--link);
+  font-weight: 600;
+  text-align: center;
+}
+
+.filters {
+  --column: 205px;
+}
+.filters .row {
+  flex-wrap: nowrap;
+  gap: 8px;
+  margin-top: 28px;
+  white-space: nowrap;
+}
+.tiles {
+  --column: 110px;
+}
+.tiles dd {
+  font: 600 21px/28px var(--mono);
+}
+.served {
+  --series: var(--border);
+}
+.viewable {
+  --series: var(--fill);
+}
+.clicks {
+  --series: var(--warning);
+}
+.key::before {
+  display: inline-block;
+  width: 10px;
+  height: 10px;
+  margin-inline-end: 6px;
+  border-radius: 3px;
+  background: var(--series);
+  content: '';
+}
+.chart {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 8px;
+}
+.chart svg {
+  width: 100%;
+  height: 200px;
+  overflow: visible;
+}
+.chart path {
+  stroke: var(--divider);
+  vector-effect: non-scaling-stroke;
+}
+.chart rect {
+  fill: var(--series);
+}
+.levels {
+  display: grid;
+  align-content: space-between;
+  margin-block: -9px;
+  text-align: end;
+}
+.days {
+  display: flex;
+  grid-column: 2;
+  justify-content: space-between;
+}
