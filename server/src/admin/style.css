@@ -328,7 +328,7 @@ progress {
   padding: 16px;
   border: 1px solid var(--divider);
   border-radius: 16px;
-  background: var(--card);
+  background: var(--inset);
   overflow-wrap: anywhere;
 }
 .ad img {
@@ -351,14 +351,14 @@ progress {
 .ad-warning {
   padding: 8px 12px;
   border-radius: 8px;
-  background: var(--inset);
+  border: 1px solid var(--warning);
   font-size: 13px;
   line-height: 18px;
 }
 .ad-button {
   padding: 10px 16px;
   border-radius: 12px;
-  background: var(--inset);
+  background: var(--card);
   color: var(--link);
   font-weight: 600;
   text-align: center;

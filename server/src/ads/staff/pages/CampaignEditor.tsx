@@ -64,7 +64,7 @@ export function CampaignEditor({ id, form, isNew }: { id: string; form: Form; is
               <Choice name="categoryIds" value={categoryId} label={categoryName(categoryId)} />
             ))}
           </div>
-          <small>None ticked: every feed.</small>
+          <small>None ticked: every feed. Ticked: only under those chips of the feed.</small>
         </fieldset>
         <div class="columns">
           <Field name="priority" type="numeric" hint="0 to 10. The highest takes the slot." />
