@@ -1,6 +1,7 @@
 import { registerDevices } from './accounts/devices';
 import { registerAdmin } from './admin/registerAdmin';
 import { registerAds } from './ads/registerAds';
+import { registerAdStaff } from './ads/staff/registerAdStaff';
 import { registerAlerts } from './alerts/registerAlerts';
 import { registerBilling } from './billing/registerBilling';
 import type { Http } from './http/http';
@@ -23,6 +24,7 @@ export async function registerSubjects(http: Http, services: Services) {
   const push = registerPush(http, services);
   const alerts = registerAlerts(http, services, { market, billing, push });
   const ads = await registerAds(http, services, { admin });
+  registerAdStaff(http, services, { admin, ads });
   registerSearch(http, services);
   registerSourceList(http, services);
   registerCollection(services, { market, admin });
