@@ -9,6 +9,8 @@ import {
 import { readHtml, readLooseTitle } from './markup';
 import { SourceError } from './sourceError';
 
+const MOST_ELEMENTS = 50_000;
+
 type Candidates = (string | undefined)[];
 
 /** An item of any format, as written. Each list is in order of preference. */
@@ -18,7 +20,8 @@ export interface Entry {
   links: Candidates;
   dates: Candidates;
   images: Candidates;
-  bodies: ReturnType<typeof readHtml>[];
+  /** Reading HTML is the costly part, so it waits until the item is wanted. */
+  readBodies(): ReturnType<typeof readHtml>[];
   /** `xml:base`, from the outermost inwards. */
   bases: Candidates;
 }
@@ -50,7 +53,7 @@ function fromRss(
     links: [item.feedburner?.origLink, item.link, permalink],
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
     images: [...mediaImages(item.media), ...imagesAmong(item.enclosures)],
-    bodies: [item.description, item.content?.encoded].map((html) => readHtml(html)),
+    readBodies: () => [item.description, item.content?.encoded].map((html) => readHtml(html)),
     bases: [base, item.xml?.base],
   };
 }
@@ -67,7 +70,7 @@ function fromAtom(entry: AtomFeed.Entry<string>, base?: string): Entry {
     links: [entry.feedburner?.origLink, ...linksOf('alternate').map(({ href }) => href)],
     dates: [entry.published, entry.updated],
     images: [...mediaImages(entry.media), ...imagesAmong(enclosures)],
-    bodies: [read(entry.summary), read(entry.content)],
+    readBodies: () => [read(entry.summary), read(entry.content)],
     bases: [base, entry.xml?.base],
   };
 }
@@ -80,12 +83,23 @@ function fromJson(item: JsonFeed.Item<string>): Entry {
     links: [item.url, item.external_url],
     dates: [item.date_published, item.date_modified],
     images: [item.image, item.banner_image, ...imagesAmong(files)],
-    bodies: [plain(item.summary), plain(item.content_text), readHtml(item.content_html)],
+    readBodies: () => [plain(item.summary), plain(item.content_text), readHtml(item.content_html)],
     bases: [],
   };
 }
 
+/** Parsing holds up the whole server, for a time that goes by the number of elements. */
+function refuseSprawl(text: string) {
+  let elements = 0;
+  for (const [found] of text.matchAll(/<!\[CDATA\[.*?(?:\]\]>|$)|<\w/gs)) {
+    if (found.length === 2 && ++elements > MOST_ELEMENTS) {
+      throw new SourceError(`Holds over ${MOST_ELEMENTS.toLocaleString('en')} elements`);
+    }
+  }
+}
+
 function parse(text: string, maxItems: number) {
+  if (!text.trimStart().startsWith('{')) refuseSprawl(text);
   try {
     return parseFeed(text, { maxItems });
   } catch (error) {

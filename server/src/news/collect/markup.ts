@@ -1,7 +1,8 @@
 import { Parser } from 'htmlparser2';
 
 // Far more than an excerpt and a first picture need, and it bounds the work on deep nesting.
-const MOST_READ = 30_000;
+const MOST_READ = 15_000;
+const MOST_TITLE_READ = 1000;
 const UNSEEN = new Set(['script', 'style', 'template', 'svg', 'iframe', 'figcaption']);
 const INLINE = new Set('a abbr b code em font i mark s small span strong sub sup u'.split(' '));
 
@@ -31,7 +32,9 @@ export function readHtml(html = '') {
 
 /** RSS leaves open whether a title is HTML: styling and entities go, and "Vec<T>" stays. */
 export const readLooseTitle = (title = ''): string =>
-  readHtml(title.replace(/<(?!\/?(a|b|br|em|i|p|span|strong)[\s/>])/gi, '&lt;')).text;
+  readHtml(
+    title.slice(0, MOST_TITLE_READ).replace(/<(?!\/?(a|b|br|em|i|p|span|strong)[\s/>])/gi, '&lt;'),
+  ).text;
 
 /** One line that the database can hold, of at most `most` characters. */
 export function toLine(text: string, most: number): string {
@@ -40,7 +43,8 @@ export function toLine(text: string, most: number): string {
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim()
     .normalize();
-  const characters = [...line];
+  // A character takes up to two units.
+  const characters = [...line.slice(0, 2 * most + 1)];
   if (characters.length <= most) return line;
   const start = characters.slice(0, most - 1).join('');
   return `${start.replace(/ \S{0,30}$/, '')}…`;

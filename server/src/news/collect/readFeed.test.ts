@@ -87,6 +87,17 @@ it('keeps the newest 200 items of a long feed', () => {
   expect([kept.length, kept[0].title]).toEqual([200, '50']);
 });
 
+it('refuses a feed of over 50,000 elements, not counting those of its articles', () => {
+  const tags = '<p/>'.repeat(50_000);
+  expect(() => item(tags)).toThrow('Holds over 50,000 elements');
+  expect(item(described(tags)).title).toBe('Up');
+});
+
+it('tries only the first few pictures of an item', () => {
+  const pictures = `${'<img src="data:,">'.repeat(5)}<img src="/p.jpg">`;
+  expect(item(described(pictures)).imageUrl).toBeNull();
+});
+
 it('gives items or a cause for a damaged feed', () => {
   const whole = channel(`<item><title>Up</title><link>/a</link>${described('<img src=p>')}</item>`);
   const damage = fc.property(fc.nat(whole.length), fc.nat(20), fc.string(), (at, cut, junk) => {

@@ -34,6 +34,7 @@ it.each([
   ['with quotes', CLEAN.replace(/[^,\n]+/g, '"$&"')],
   ['with more columns', `note,${HEADER}\n"a, b",${ROW}`],
   ['typed loosely', `Name, Feed URL, Home URL, Language, Kind\n${ROW.replace(',de', ' , DE')}`],
+  ['with a control character', CLEAN.replace('Heute', 'Heute\0')],
   ['with a feed twice', CLEAN + ROW],
 ])('reads a file saved %s', (_, content) => {
   expect(read(content)).toEqual([

@@ -42,7 +42,11 @@ const toSource = (row: z.infer<typeof rowSchema>) => ({
 export type Source = ReturnType<typeof toSource>;
 
 const columnName = (cell: string) => cell.toLowerCase().replace(/[ -]/g, '_');
-const tidy = (cell: string) => cell.normalize().replace(/\s+/g, ' ').trim();
+const tidy = (cell: string) =>
+  cell
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 const isHeader = (cells: string[]) =>
   NEEDED_COLUMNS.every((name) => cells.map(columnName).includes(name));
 
