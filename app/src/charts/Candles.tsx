@@ -1,0 +1,1 @@
+export { SkiaCandles as Candles } from './SkiaCandles';

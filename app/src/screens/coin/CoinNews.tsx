@@ -1,0 +1,1 @@
+export const CoinNews = (_: { coinId: string }) => null;
