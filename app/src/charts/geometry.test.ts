@@ -9,7 +9,13 @@ const WIDTH = 212;
 
 const day = (number) => isoTime(number * DAY);
 const pointsOf = (prices) => prices.map((price, index) => [day(index), price]);
-const candle = (number, [open, high, low, close]) => ({ time: day(number), open, high, low, close });
+const candle = (number, [open, high, low, close]) => ({
+  time: day(number),
+  open,
+  high,
+  low,
+  close,
+});
 
 describe('the line', () => {
   test.each([1, 1e-12, 1e12])('fills the plot with prices around %p', (unit) => {
@@ -25,7 +31,10 @@ describe('the line', () => {
 
   test('places uneven points by their time', () => {
     const points = [0, 1, 10].map((number) => [day(number), 10 - number]);
-    expect(plotLine(points, WIDTH)).toMatchObject({ line: 'M6 6L26 22.8L206 174', isRising: false });
+    expect(plotLine(points, WIDTH)).toMatchObject({
+      line: 'M6 6L26 22.8L206 174',
+      isRising: false,
+    });
   });
 
   test.each([[[5, 5]], [[0, 0]], [[1e-12, 1e-12]], [[0.3, 0.1 + 0.2]]])(
@@ -42,7 +51,10 @@ describe('the line', () => {
 describe('candles', () => {
   test.each([1, 1e-12, 1e12])('have wicks outside their bodies with prices around %p', (unit) => {
     const times = (prices) => prices.map((price) => price * unit);
-    const plot = plotCandles([candle(0, times([2, 5, 1, 4])), candle(1, times([4, 4, 2, 3]))], WIDTH);
+    const plot = plotCandles(
+      [candle(0, times([2, 5, 1, 4])), candle(1, times([4, 4, 2, 3]))],
+      WIDTH,
+    );
     expect(plot).toMatchObject({
       rising: 'M53 6V48M53 132V174M46.5 48H59.5V132H46.5Z',
       falling: 'M159 48V48M159 90V132M152.5 48H165.5V90H152.5Z',
@@ -72,7 +84,10 @@ const RECORDED = join(__dirname, '../../../../shared/data/market');
 
 function* recordedWindows(folder) {
   for (const file of readdirSync(join(RECORDED, folder))) {
-    const rows = readFileSync(join(RECORDED, folder, file), 'utf8').trim().split('\n').slice(1);
+    const rows = readFileSync(join(RECORDED, folder, file), 'utf8')
+      .trim()
+      .split('\n')
+      .slice(1);
     const candles = rows.map((row) => {
       const [time, ...prices] = row.split(',');
       const [open, high, low, close] = prices.map(Number);
@@ -93,7 +108,10 @@ function* recordedWindows(folder) {
     expect(windows.length).toBeGreaterThan(1);
     for (const candles of windows) {
       const plot = plotCandles(candles, 256);
-      const line = plotLine(candles.map(({ time, close }) => [time, close]), 256);
+      const line = plotLine(
+        candles.map(({ time, close }) => [time, close]),
+        256,
+      );
       const missBy = ({ low, high }, y, price) =>
         Math.abs(y - (174 - (168 * (price - low)) / (high - low)));
       const wrong = candles.filter(({ open, high, low, close }, index) => {

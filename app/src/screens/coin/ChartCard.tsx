@@ -104,7 +104,11 @@ function ConvertedChart({ chart, range, width, isLine }: Props) {
   const shared = { width, currency, formatStamp };
   return (
     <>
-      {isLine ? <LineChart points={points} {...shared} /> : <CandleChart candles={candles} {...shared} />}
+      {isLine ? (
+        <LineChart points={points} {...shared} />
+      ) : (
+        <CandleChart candles={candles} {...shared} />
+      )}
       {isApproximate && !isLoading && <Text variant="caption">{t('chart.newestRate')}</Text>}
     </>
   );
