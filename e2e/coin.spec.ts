@@ -88,7 +88,7 @@ test('the tabs show figures, news and exchanges, and the buttons open their form
 }) => {
   await page.goto('/app/coins/bitcoin');
   await expect(page.getByRole('group', { name: 'Market cap' })).toContainText('$1.00T');
-  await expect(page.getByRole('group', { name: 'Supply' })).toContainText('20.00M BTC');
+  await expect(page.getByRole('group', { name: 'Supply, BTC' })).toContainText('20.00M');
   await openTab(page, 'News');
   await expect(page.getByText(/Bitcoin .+/).first()).toBeVisible();
   await openTab(page, 'Prices');

@@ -32,28 +32,30 @@ export function ChartCard({ coinId }: { coinId: string }) {
   const isLine = usePreferences(({ chartStyle }) => chartStyle === 'line');
   const detail = useChart(coinId, range);
   return (
-    <Card>
-      <View
-        style={styles.chart}
-        // A hidden screen measures as nothing on the web.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      >
-        <DetailStates
-          subject="chart"
-          detail={detail}
-          isEmpty={({ points, candles }) => (isLine ? points : candles).length === 0}
-          loading={
-            <View
-              accessible
-              role="progressbar"
-              aria-label={t('common:loading')}
-              style={styles.loading}
-            />
-          }
+    <>
+      <Card>
+        <View
+          style={styles.chart}
+          // A hidden screen measures as nothing on the web.
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
-          {(chart) => <ConvertedChart {...{ chart, range, width, isLine }} />}
-        </DetailStates>
-      </View>
+          <DetailStates
+            subject="chart"
+            detail={detail}
+            isEmpty={({ points, candles }) => (isLine ? points : candles).length === 0}
+            loading={
+              <View
+                accessible
+                role="progressbar"
+                aria-label={t('common:loading')}
+                style={styles.loading}
+              />
+            }
+          >
+            {(chart) => <ConvertedChart {...{ chart, range, width, isLine }} />}
+          </DetailStates>
+        </View>
+      </Card>
       <View style={styles.controls}>
         <Segments
           label={t('range.label')}
@@ -73,7 +75,7 @@ export function ChartCard({ coinId }: { coinId: string }) {
           style={styles.styles}
         />
       </View>
-    </Card>
+    </>
   );
 }
 

@@ -21,7 +21,7 @@ export function Overview({ coinId }: { coinId: string }) {
   const figures = [
     [t('marketCap'), format.compact(fromUsd(coin.marketCap), currency)],
     [t('volume'), format.compact(fromUsd(coin.volume24h), currency)],
-    [t('supply'), format.compact(coin.supply, coin.symbol)],
+    [t('supply', { symbol: coin.symbol }), format.compact(coin.supply)],
     [t('rank'), format.quantity(coin.rank)],
   ] as const;
   return (
