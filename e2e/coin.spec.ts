@@ -72,7 +72,8 @@ test('dragging reads the prices of the range that is shown', async ({ page, prov
   await chart(page, 'Line').hover();
   await page.mouse.down();
   await expect(readout).toHaveText('Mar 2, 2026$300.00');
-  await page.mouse.move(385, (await chart(page, 'Line').boundingBox())?.y ?? 0, { steps: 20 });
+  const { y = 0, height = 0 } = (await chart(page, 'Line').boundingBox()) ?? {};
+  await page.mouse.move(385, y + height / 2, { steps: 10 });
   await expect(readout).toHaveText('Mar 3, 2026$200.00');
   await page.mouse.up();
   await expect(readout).toBeHidden();
