@@ -44,9 +44,20 @@ function suitsSlot(ad: Ad, { language, categoryId, isBesideImportant, hiddenIds 
   );
 }
 
-const isInDates = ({ startsAt, endsAt }: Ad, now: number) =>
-  (startsAt === null || Date.parse(startsAt) <= now) &&
-  (endsAt === null || now < Date.parse(endsAt));
+// Parsing dates would otherwise be most of the cost of a choice.
+const parsedDates = new WeakMap<Ad, { start: number; end: number }>();
+
+function isInDates(ad: Ad, now: number) {
+  let dates = parsedDates.get(ad);
+  if (!dates) {
+    dates = {
+      start: ad.startsAt === null ? -Infinity : Date.parse(ad.startsAt),
+      end: ad.endsAt === null ? Infinity : Date.parse(ad.endsAt),
+    };
+    parsedDates.set(ad, dates);
+  }
+  return dates.start <= now && now < dates.end;
+}
 
 function isUnderCaps(ad: Ad, { history, now, waitingCampaignIds = [] }: AdContext) {
   if (ad.dailyCap === null && ad.totalCap === null) return true;

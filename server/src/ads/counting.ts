@@ -7,7 +7,7 @@ import { adRefusals } from './tables';
 /** For a tap that came a little after its view, and for servers whose clocks differ. */
 const PRUNING_GRACE = HOUR;
 
-/** Each placement and type once, and a view for each tap that has none. */
+/** Each placement and type once and in a fixed order, with a view for each tap that has none. */
 function withImpliedViews(events: AdEvent[]) {
   const unique = new Map<string, AdEvent>();
   const add = (event: AdEvent) => {
@@ -16,7 +16,7 @@ function withImpliedViews(events: AdEvent[]) {
   };
   events.forEach(add);
   for (const event of events) if (event.type === 'click') add({ ...event, type: 'viewable' });
-  return [...unique.values()];
+  return [...unique.keys()].sort().flatMap((key) => unique.get(key) ?? []);
 }
 
 /**
@@ -30,21 +30,18 @@ export async function countEvents(db: Database, given: AdEvent[]) {
   const column = (pick: (event: AdEvent) => string | undefined) =>
     `{${events.map((event) => pick(event) ?? 'null').join()}}`;
   const { rows } = await db.execute<{ type: AdEvent['type']; count: number }>(sql`
-    with batch as (
+    with marked as (
+      insert into ad_placements (id, type, day, ad_id, reason)
       select * from unnest(
         ${column(({ placementId }) => placementId)}::uuid[],
         ${column(({ type }) => type)}::text[],
         ${column(({ at }) => at.slice(0, 10))}::date[],
         ${column(({ adId }) => adId)}::uuid[],
         ${column(({ reason }) => reason)}::text[]
-      ) as event(id, type, day, ad_id, reason)
-    ), marked as (
-      insert into ad_placements (id, type, day)
-      select id, type, day from batch order by id, type
-      on conflict do nothing returning id, type
+      )
+      on conflict do nothing returning ad_id, day, type, reason
     ), fresh as (
-      select ad_id, day, type, reason, count(*) as count
-      from batch join marked using (id, type) group by 1, 2, 3, 4
+      select ad_id, day, type, reason, count(*) as count from marked group by 1, 2, 3, 4
     ), totals as (
       insert into ad_totals as t (ad_id, day, served, viewable, clicks, hides, unhides, reports)
       select ad_id, day,

@@ -125,7 +125,9 @@ test('a placement is kept, with no device, for as long as a copy could be accept
   const kept = () =>
     server.services.db.select().from(adPlacements).where(eq(adPlacements.id, view.placementId));
   await send([view]);
-  expect(await kept()).toEqual([{ id: view.placementId, type: 'viewable', day: '2027-03-10' }]);
+  expect(await kept()).toEqual([
+    { id: view.placementId, type: 'viewable', day: '2027-03-10', adId, reason: null },
+  ]);
   for (const time of ['2027-03-17T23:58:00Z', '2027-03-18T00:00:30Z', '2027-03-19T02:00:00Z']) {
     clock.set(time);
     await server.services.jobs.run('ad-pruning');

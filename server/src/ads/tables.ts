@@ -57,13 +57,15 @@ const adId = () =>
     .references(() => ads.id);
 const count = () => integer().notNull().default(0);
 
-/** What has been counted, so that it counts once. It names neither the device nor the ad. */
+/** What has been counted, so that it counts once. It names no device, and no time of day. */
 export const adPlacements = pgTable(
   'ad_placements',
   {
     id: uuid().notNull(),
     type: text({ enum: AD_EVENT_TYPES }).notNull(),
     day: date().notNull(),
+    adId: uuid().notNull(),
+    reason: text({ enum: AD_REPORT_REASONS }),
   },
   (table) => [primaryKey({ columns: [table.id, table.type] })],
 );
