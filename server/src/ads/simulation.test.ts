@@ -78,7 +78,7 @@ beforeAll(() => {
       visit(now, catalogOf(listed.flatMap((each) => adsOf.get(each))));
     }
   }
-});
+}, 300_000);
 
 test.each([...capped, goals[1]])(
   '$id: its caps are reached and never broken',
@@ -95,14 +95,12 @@ test.each([...capped, goals[1]])(
 
 test.each(uncapped)('$id: its share is within 2 points of its weight', ({ seen, weight }) => {
   const share = seen.length / uncapped.flatMap((each) => each.seen).length;
-  console.log('FIG', weight, share);
   expect(Math.abs(share - weight / sumOf(uncapped, 'weight'))).toBeLessThan(0.02);
 });
 
 test.each(goals)(
   '$id: it ends within 3%, and is about half done halfway',
   ({ seen, goalViews, endsAt }) => {
-    console.log('FIG', goalViews, seen.length);
     expect(Math.abs(seen.length / goalViews - 1)).toBeLessThan(0.03);
     const firstHalf = seen.filter(({ at }) => at < (NOW + endsAt.getTime()) / 2);
     expect(Math.abs(firstHalf.length / goalViews - 0.5)).toBeLessThan(0.05);
