@@ -47,6 +47,8 @@ CREATE TABLE "ad_placements" (
 	"id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"day" date NOT NULL,
+	"ad_id" uuid NOT NULL,
+	"reason" text,
 	CONSTRAINT "ad_placements_id_type_pk" PRIMARY KEY("id","type")
 );
 --> statement-breakpoint
