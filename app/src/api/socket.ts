@@ -1,4 +1,4 @@
-import { changedSchema, type RoomRequest } from '@crypto-news/core/api/socket';
+import { changedSchema } from '@crypto-news/core/api/socket';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { setOnline } from '../platform/connectivity';
@@ -15,8 +15,6 @@ const envelopeSchema = z.looseObject({ type: z.string() });
 
 const connected = createSignal();
 const received = createSignal<z.infer<typeof envelopeSchema>>();
-/** How many screens are in each room. */
-const rooms = new Map<string, number>();
 
 export const useSocket = create(() => ({ isConnected: false }));
 
@@ -27,7 +25,6 @@ const connection = createConnection({
   onStatus(isConnected) {
     useSocket.setState({ isConnected });
     if (!isConnected) return;
-    for (const room of rooms.keys()) ask({ type: 'join', room });
     connected.emit();
   },
   onText(text) {
@@ -39,8 +36,6 @@ const connection = createConnection({
     }
   },
 });
-
-const ask = (request: RoomRequest) => connection.send(JSON.stringify(request));
 
 /** Fires on each connection, the first too: the moment to fetch what was missed. */
 export const onConnect = connected.subscribe;
@@ -57,17 +52,6 @@ export function onMessage<Schema extends z.ZodObject<{ type: z.ZodLiteral<string
 
 export const onChanged = (subject: string, handler: () => unknown): Unsubscribe =>
   onMessage(changedSchema, (message) => message.subject === subject && handler());
-
-/** Stays in the room across reconnects, until the returned function is called. */
-export function joinRoom(room: string): Unsubscribe {
-  const count = (change: number) => rooms.set(room, (rooms.get(room) ?? 0) + change).get(room);
-  if (count(1) === 1) ask({ type: 'join', room });
-  return () => {
-    if (count(-1) !== 0) return;
-    rooms.delete(room);
-    ask({ type: 'leave', room });
-  };
-}
 
 /** Keeps the socket open while the app is in the foreground. */
 export function startSocket(): void {

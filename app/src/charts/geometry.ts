@@ -16,7 +16,7 @@ export interface Spot {
   y: number;
 }
 
-export interface Plot {
+interface Plot {
   spots: Spot[];
   low: number;
   high: number;

@@ -5,7 +5,7 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { useFollowUp } from './useFollowUp';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon?: LucideIcon;
   isDestructive?: boolean;

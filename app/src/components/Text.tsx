@@ -20,7 +20,7 @@ interface Props extends TextProps {
 }
 
 /** Phones swap left and right in a right-to-left layout by themselves; browsers don't. */
-export function textAlignment(align: Align, isRtl: boolean): TextStyle['textAlign'] {
+function textAlignment(align: Align, isRtl: boolean): TextStyle['textAlign'] {
   if (align === 'center') return 'center';
   return (align === 'start') === (IS_WEB && isRtl) ? 'right' : 'left';
 }

@@ -23,8 +23,6 @@ export const useEntitlement = create<EntitlementState>(() => ({
   entitlement: null,
 }));
 
-export const useIsPro = (): boolean => useEntitlement(({ status }) => status === 'pro');
-
 const stored = createOwnedValue('entitlement', entitlementSchema.nullable(), null);
 /** Counts purchases and changes of owner. A reply asked for before the latest is out of date. */
 let generation = 0;

@@ -9,7 +9,7 @@ export type ChartRange = z.infer<typeof chartRangeSchema>;
 export const NOT_OFFERED = 'not-offered';
 
 /** USD, stamped by the start of its period. `low` and `high` always enclose `open` and `close`. */
-export const candleSchema = z.object({
+const candleSchema = z.object({
   time: timeSchema,
   open: z.number(),
   high: z.number(),
@@ -27,7 +27,7 @@ export const chartSchema = z.object({
 export type Chart = z.infer<typeof chartSchema>;
 
 /** Price and volume are USD, whatever the pair's other side. */
-export const exchangeQuoteSchema = z.object({
+const exchangeQuoteSchema = z.object({
   exchange: z.string(),
   pair: z.string(),
   price: z.number(),
@@ -40,4 +40,3 @@ export const exchangesSchema = z.object({
   exchanges: z.array(exchangeQuoteSchema),
   asOf: timeSchema,
 });
-export type Exchanges = z.infer<typeof exchangesSchema>;

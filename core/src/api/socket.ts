@@ -15,8 +15,6 @@ export const roomRequestSchema = z.object({
   type: z.enum(['join', 'leave']),
   room: z.string().min(1).max(100),
 });
-export type RoomRequest = z.infer<typeof roomRequestSchema>;
 
 /** Tells an app to fetch a subject again: `alerts`, `entitlement` and so on. */
 export const changedSchema = z.object({ type: z.literal('changed'), subject: z.string() });
-export type Changed = z.infer<typeof changedSchema>;

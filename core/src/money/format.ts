@@ -3,7 +3,7 @@ import { CURRENCY_SIGNS, displayPlaces } from './currencies';
 import { Decimal, type DecimalValue } from './decimal';
 import { NO_BREAK_SPACE, NOTATIONS } from './notation';
 
-export const UNKNOWN = '—';
+const UNKNOWN = '—';
 const MINUS = '\u2212';
 const PRICE_DIGITS = 4;
 const QUANTITY_PLACES = 8;

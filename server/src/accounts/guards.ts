@@ -23,9 +23,3 @@ export const requireOwner = (services: Services) => async (request: FastifyReque
   if (!owner) throw unauthorized();
   request.owner = owner;
 };
-
-export const requireAccount = (services: Services) => async (request: FastifyRequest) => {
-  await requireOwner(services)(request);
-  if (request.owner.kind !== 'account')
-    throw new ApiError(403, 'sign-in-required', 'Sign in first.');
-};

@@ -28,7 +28,7 @@ export type CoinRef = Pick<ListedCoin, 'id' | 'providerId' | 'symbol' | 'provide
 export type CloseStep = 'day' | 'hour';
 
 /** `from` is where the answer starts to hold, which is later than asked on a limited plan. */
-export interface History<Entry> {
+interface History<Entry> {
   from: number;
   entries: Entry[];
 }
@@ -53,7 +53,7 @@ export interface MarketSource {
   exchanges(coin: CoinRef): Promise<ExchangeQuote[]>;
 }
 
-export interface Round {
+interface Round {
   coins(): Promise<{ coins: ListedCoin[]; name?: string }>;
   global?(): Promise<MarketGlobal>;
 }

@@ -3,7 +3,7 @@ import { WebSocket } from 'ws';
 import { ADMIN_TOKEN } from './storage';
 
 /** Calls a test server as one owner, or as nobody. Replies are `{status, headers, body}`. */
-export function createClient(url: () => string, token?: string) {
+function createClient(url: () => string, token?: string) {
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
 
   const call =
