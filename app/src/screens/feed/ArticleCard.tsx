@@ -50,7 +50,7 @@ export const ArticleCard = memo(function ArticleCard({ article, isDragged, ...ac
       <View style={styles.top}>
         <View style={styles.words}>
           <View style={styles.origin}>
-            <Text variant="label" tone="muted" isContent numberOfLines={1} style={styles.source}>
+            <Text variant="label" tone="muted" isContent style={styles.source}>
               {sourceName}
             </Text>
             {important && <Badge tone="link" icon={Zap} label={t('important')} />}
