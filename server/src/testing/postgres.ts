@@ -21,7 +21,7 @@ const programs = [
 
 export const hasPostgres = programs !== undefined;
 
-export async function freePort() {
+async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
