@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
@@ -12,6 +13,9 @@ import { removeBookmark } from './removeBookmark';
 
 /** A shorter swipe springs back. */
 const REMOVING_DISTANCE = 96;
+
+/** In a browser, Swipeable measures its sides as if every page ran left to right. */
+const webDirection = (isRtl: boolean) => Platform.OS === 'web' && { dir: isRtl ? 'rtl' : 'ltr' };
 
 export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
   const { t } = useTranslation('article');
@@ -27,34 +31,39 @@ export function BookmarkRow({ bookmark }: { bookmark: Bookmark }) {
 
   // The swipe runs towards the start edge, which leaves the other way to the system's Back.
   return (
-    <Swipeable
-      ref={row}
-      renderLeftActions={isRtl ? behind : undefined}
-      renderRightActions={isRtl ? undefined : behind}
-      leftThreshold={REMOVING_DISTANCE}
-      rightThreshold={REMOVING_DISTANCE}
-      onSwipeableOpenStartDrag={() => setDragged(true)}
-      onSwipeableClose={() => setDragged(false)}
-      onSwipeableOpen={remove}
-      containerStyle={styles.row}
-    >
-      <ArticleCard
-        article={bookmark.article}
-        isDragged={isDragged}
-        accessibilityActions={[{ name: 'remove', label: t('bookmarks.remove') }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'remove') void remove();
-        }}
-      />
-    </Swipeable>
+    <View {...webDirection(false)}>
+      <Swipeable
+        ref={row}
+        renderLeftActions={isRtl ? behind : undefined}
+        renderRightActions={isRtl ? undefined : behind}
+        leftThreshold={REMOVING_DISTANCE}
+        rightThreshold={REMOVING_DISTANCE}
+        onSwipeableOpenStartDrag={() => setDragged(true)}
+        onSwipeableClose={() => setDragged(false)}
+        onSwipeableOpen={remove}
+        containerStyle={styles.row}
+      >
+        <View {...webDirection(isRtl)}>
+          <ArticleCard
+            article={bookmark.article}
+            isDragged={isDragged}
+            accessibilityActions={[{ name: 'remove', label: t('bookmarks.remove') }]}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'remove') void remove();
+            }}
+          />
+        </View>
+      </Swipeable>
+    </View>
   );
 }
 
 function Behind({ progress }: { progress: SharedValue<number> }) {
   const styles = useStyles();
+  const { isRtl } = useTheme();
   const shown = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }));
   return (
-    <Animated.View aria-hidden style={[styles.behind, shown]}>
+    <Animated.View {...webDirection(isRtl)} aria-hidden style={[styles.behind, shown]}>
       <Icon icon={Trash} size={24} tone="onFill" />
     </Animated.View>
   );
