@@ -16,12 +16,6 @@ export interface Spot {
   y: number;
 }
 
-interface Plot {
-  spots: Spot[];
-  low: number;
-  high: number;
-}
-
 /** Maps the values' range onto `from`…`to`. Values with no range go in the middle. */
 function scale(values: number[], from: number, to: number) {
   const [low, high] = [Math.min(...values), Math.max(...values)];
