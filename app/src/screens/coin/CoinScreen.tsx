@@ -100,6 +100,6 @@ function CoinTabs({ coinId }: { coinId: string }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm },
-  action: { flex: 1, minHeight: 48 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, maxWidth: '100%', minHeight: 48 },
 });
