@@ -7,6 +7,7 @@ import { AdCell } from './AdCell';
 import { adSlot } from './adSlot';
 import { articleRow, interleave, type FeedRow } from './interleave';
 import { useExposure } from './useExposure';
+import { useKeptPlace } from './useKeptPlace';
 
 interface Feed {
   articles: Article[];
@@ -32,6 +33,7 @@ export function useAdRows({ articles, hasMore, category, renderArticle }: Feed, 
     () => (hasAds ? interleave(articles, hasMore, category) : articles.map(articleRow)),
     [hasAds, articles, hasMore, category],
   );
+  useKeptPlace(ref, data);
   const renderItem = useCallback(
     ({ item }: { item: FeedRow }) =>
       item.kind === 'article' ? (
