@@ -44,7 +44,7 @@ function locate(list: FlashListRef<FeedRow>, heights: Map<string, number>): Expo
  * Tells the slot which cards can be seen. FlashList's own viewability goes by index, and knows
  * nothing of other tabs, sheets or the background.
  */
-export function useExposure(slot: AdSlot, list: RefObject<FlashListRef<FeedRow> | null>) {
+export function useExposure(slot: AdSlot, listRef: RefObject<FlashListRef<FeedRow> | null>) {
   const isFocused = useIsFocused();
   const heights = useRef(new Map<string, number>());
   const gates = useRef({ isFocused, hasAttention: AppState.currentState !== 'background' });
@@ -53,9 +53,11 @@ export function useExposure(slot: AdSlot, list: RefObject<FlashListRef<FeedRow> 
     const { isFocused, hasAttention } = gates.current;
     const isOpen = isFocused && hasAttention && useCovers.getState().ids.length === 0;
     const { onScreen, inView } =
-      list.current && heights.current.size > 0 ? locate(list.current, heights.current) : NOTHING;
+      listRef.current && heights.current.size > 0
+        ? locate(listRef.current, heights.current)
+        : NOTHING;
     slot.setExposure({ onScreen, inView: isOpen ? inView : [] });
-  }, [slot, list]);
+  }, [slot, listRef]);
 
   useEffect(() => {
     gates.current.isFocused = isFocused;
