@@ -241,7 +241,7 @@ legend {
   align-items: center;
   gap: 8px;
   min-height: 44px;
-  padding-inline-end: 8px;
+  padding-inline-end: 20px;
 }
 .choice input {
   flex: none;
@@ -290,7 +290,21 @@ progress {
   display: block;
   width: 100%;
   min-width: 96px;
-  accent-color: var(--fill);
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--divider);
+  appearance: none;
+}
+progress::-webkit-progress-bar {
+  background: none;
+}
+progress::-webkit-progress-value {
+  background: var(--fill);
+}
+progress::-moz-progress-bar {
+  background: var(--fill);
 }
 
 .tight {

@@ -69,8 +69,8 @@ export function CampaignEditor({ id, form, isNew }: { id: string; form: Form; is
         <div class="columns">
           <Field name="priority" type="numeric" hint="0 to 10. The highest takes the slot." />
           <Field name="weight" type="numeric" hint="Its share among equal priorities." />
-          <Field name="dailyCap" type="numeric" hint="Views a phone in 24 hours. Empty: no cap." />
-          <Field name="totalCap" type="numeric" hint="Views a phone in all. Empty: no cap." />
+          <Field name="dailyCap" type="numeric" hint="Per phone in 24 hours. Empty: no cap." />
+          <Field name="totalCap" type="numeric" hint="Per phone in all. Empty: no cap." />
         </div>
       </section>
       <div class="row">

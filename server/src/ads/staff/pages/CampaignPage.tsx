@@ -64,7 +64,7 @@ export function CampaignPage({ campaign, all, now, refusal }: Props) {
     Feeds: campaign.categoryIds.map(categoryName).join(', ') || 'All',
     'Financial promotion': campaign.isFinancial ? 'Yes' : 'No',
     'Priority and weight': `${campaign.priority} and ${campaign.weight}`,
-    'Caps a phone': `${dailyCap ?? 'No cap'} a day, ${totalCap ?? 'no cap'} in all`,
+    'Views per phone': `${dailyCap ?? 'No cap'} a day, ${totalCap ?? 'no cap'} in all`,
     Views: formatCount(campaign.views),
     Goal: <Goal campaign={campaign} />,
   };
