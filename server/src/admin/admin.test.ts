@@ -55,6 +55,14 @@ test.each([
   expect((await signIn({}, headers)).status).toBe(403);
 });
 
+test('a reader’s own token is refused, and never locks staff out', async () => {
+  await server.restart();
+  const reader = await server.newDevice();
+  for (let attempt = 0; attempt < 12; attempt++)
+    expect((await reader.get('/admin/api/ads/report')).status).toBe(403);
+  expect((await server.staff.get('/admin')).status).toBe(200);
+});
+
 test('after ten wrong tokens, even the right one must wait', async () => {
   await server.restart();
   for (let attempt = 0; attempt < 10; attempt++)

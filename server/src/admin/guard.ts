@@ -1,8 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
 import { MINUTE } from '@crypto-news/core/time';
 import type { FastifyRequest } from 'fastify';
-import { requireOwner, unauthorized } from '../accounts/guards';
-import { hashToken } from '../accounts/tokens';
+import { unauthorized } from '../accounts/guards';
+import { findOwner, hashToken } from '../accounts/tokens';
 import { bearerToken } from '../http/bearer';
 import { ApiError, tooSoon } from '../http/errors';
 import type { Http } from '../http/http';
@@ -35,9 +35,10 @@ export function createGuard(http: Http, services: Services) {
       if (await sessions.isIn(request)) return;
       throw unauthorized();
     }
-    if (await isAdminToken(request, token)) return;
-    await requireOwner(services)(request);
-    throw new ApiError(403, 'staff-only', 'This is for staff.');
+    // A reader's own token is no guess, so it must not count toward locking staff out.
+    if (await findOwner(services, token))
+      throw new ApiError(403, 'staff-only', 'This is for staff.');
+    if (!(await isAdminToken(request, token))) throw unauthorized();
   }
 
   /** A strict cookie is still sent from a sibling subdomain or another port. */
