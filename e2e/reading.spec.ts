@@ -170,3 +170,20 @@ test('feed settings change the feed, and are kept', async ({ page }) => {
   await expect(toggle('Bitcoin')).not.toBeChecked();
   await expect(toggle('Markets')).toBeChecked();
 });
+
+test.describe('on a first launch', () => {
+  test.use({ isFirstLaunch: true });
+
+  test('acceptance check 1: choosing German leaves only the collected German article', async ({
+    page,
+  }) => {
+    await page.goto('/app/');
+    await page.getByRole('radio', { name: 'Deutsch' }).click();
+    for (const step of [1, 2, 3, 4]) {
+      await expect(page.getByRole('img', { name: `Schritt ${step} von 5` })).toBeVisible();
+      await button(page, 'Weiter').click();
+    }
+    await button(page, 'Mitteilungen erlauben').click();
+    await expect(cards(page)).toHaveText([new RegExp(GERMAN)]);
+  });
+});
