@@ -208,7 +208,7 @@ CREATE TABLE "articles" (
 	"comment_count" integer DEFAULT 0 NOT NULL,
 	"important" boolean DEFAULT false NOT NULL,
 	"is_sample" boolean DEFAULT false NOT NULL,
-	"words" "tsvector" GENERATED ALWAYS AS (strip(to_tsvector(case "language" when 'en' then 'english'::regconfig when 'ru' then 'russian'::regconfig when 'de' then 'german'::regconfig when 'es' then 'spanish'::regconfig when 'ar' then 'arabic'::regconfig end, regexp_replace(regexp_replace(regexp_replace(regexp_replace("title" || ' ' || "excerpt", '[[:punct:]\u00A0-\u00BF\u060C\u061B\u061F\u2000-\u206F]', ' ', 'g'), '[\u064B-\u0652\u0640]', '', 'g'), '[أإآ]', 'ا', 'g'), '(^|\s)(?:[وف]?(?:[بك]?ال|لل))(?=\S\S)', ' ', 'g')))) STORED,
+	"words" "tsvector" GENERATED ALWAYS AS (strip(to_tsvector(case "language" when 'en' then 'english'::regconfig when 'ru' then 'russian'::regconfig when 'de' then 'german'::regconfig when 'es' then 'spanish'::regconfig when 'ar' then 'arabic'::regconfig end, regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace("title" || ' ' || "excerpt", '[[:punct:]\u00A0-\u00BF\u060C\u061B\u061F\u2000-\u206F]', ' ', 'g'), '[\u064B-\u0652\u0640]', '', 'g'), '[أإآ]', 'ا', 'g'), '(^|\s)(?:[وف]?(?:[بك]?ال|لل))(?=\S\S)', ' ', 'g'), '(?i)([au])cion\M', '\1ción', 'g')))) STORED,
 	"is_backlog" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint

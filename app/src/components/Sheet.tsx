@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
   handle: { alignItems: 'center', paddingVertical: space.sm },
   grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.divider },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   close: { marginEnd: -space.sm },
   gutter: { paddingHorizontal: space.lg },
   content: { gap: space.md },

@@ -19,6 +19,8 @@ const REWRITES = [
   ['[أإآ]', 'ا'],
   // The Arabic article, alone or after a preposition, which the stemmer leaves on many words.
   ['(^|\\s)(?:[وف]?(?:[بك]?ال|لل))(?=\\S\\S)', ' '],
+  // The Spanish stemmer of older PostgreSQL knows -ación and -ución only with their accent.
+  ['(?i)([au])cion\\M', '\\1ción'],
 ];
 
 const stemmerOf = (language: Language) => sql.raw(`'${STEMMERS[language]}'::regconfig`);
