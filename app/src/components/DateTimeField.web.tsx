@@ -35,7 +35,8 @@ export function DateTimeField({ value, onChange, maximum, ...frame }: DateTimeFi
             color: colors.text,
             colorScheme: isDark ? 'dark' : 'light',
             fontFamily: type.body.fontFamily,
-            fontSize: type.body.fontSize,
+            // The browser's field cannot wrap, so enlarged text stops where it still fits.
+            fontSize: `min(${type.body.fontSize}px, 5vw)`,
           }}
         />
       </View>
