@@ -13,6 +13,14 @@ export const reportQuerySchema = z
 
 const rate = (part: number, whole: number) => (whole > 0 ? part / whole : null);
 
+export const withRates = <Counts extends Record<'served' | 'viewable' | 'clicks', number>>(
+  counts: Counts,
+) => ({
+  ...counts,
+  viewableRate: rate(counts.viewable, counts.served),
+  clickRate: rate(counts.clicks, counts.viewable),
+});
+
 export async function queryReport(
   db: Database,
   { from, to, campaignId, language }: z.infer<typeof reportQuerySchema>,
@@ -49,10 +57,6 @@ export async function queryReport(
     .from(adRefusals)
     .where(inDays(adRefusals.day))
     .orderBy(adRefusals.day, adRefusals.reason);
-  const rows = totals.map((row) => ({
-    ...row,
-    viewableRate: rate(row.viewable, row.served),
-    clickRate: rate(row.clicks, row.viewable),
-  }));
+  const rows = totals.map(withRates);
   return { rows, refusals };
 }

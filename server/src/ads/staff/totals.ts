@@ -1,4 +1,4 @@
-import type { queryReport } from '../report';
+import { withRates, type queryReport } from '../report';
 
 export type Report = Awaited<ReturnType<typeof queryReport>>;
 export type ReportRow = Report['rows'][number];
@@ -15,16 +15,6 @@ export function totalOf(rows: ReportRow[]) {
     reports: sum('reports'),
   });
 }
-
-const rate = (part: number, whole: number) => (whole > 0 ? part / whole : null);
-
-const withRates = <Counts extends Record<'served' | 'viewable' | 'clicks', number>>(
-  counts: Counts,
-) => ({
-  ...counts,
-  viewableRate: rate(counts.viewable, counts.served),
-  clickRate: rate(counts.clicks, counts.viewable),
-});
 
 export function totalsBy(rows: ReportRow[], key: 'day' | 'campaignId' | 'adId' | 'language') {
   const groups = new Map<string, { first: ReportRow; members: ReportRow[] }>();
